@@ -1,0 +1,26 @@
+export const settings = {
+  reminders: 'お知らせ',
+  notifications: '通知',
+  permissionStatuses: { granted: 'オン', denied: 'オフ', undetermined: '未設定' },
+  stockCheck: '備蓄の点検',
+  stockCheckHint: '通知が止まらないよう、75日間開かないとお知らせします',
+  unusedApp: {
+    row: '通知を止めないために',
+    message: 'Androidは数か月開いていないアプリを一時停止します。その間は通知も届きません。',
+    openStep: '下のボタンからNutshelfの設定を開きます。',
+    switchStep:
+      '「使用していないアプリを一時停止する」をオフにします。機種によって名称が異なります。',
+    open: 'アプリの設定を開く',
+  },
+  systemSettingsFailed: '端末の設定を開けませんでした。ホーム画面から開いてください。',
+  permissionFailed: '通知をオンにできませんでした。もう一度お試しください。',
+  family: '家族',
+  share: 'リストを共有',
+  import: '共有コードを取り込む',
+  print: 'リストを印刷',
+  plan: 'プラン',
+  planStatuses: { free: '無料', trial: '無料体験中', active: '利用中', expired: '終了' },
+  itemUsage: '{{itemCount, number}} / {{limit}}品目',
+  about: 'このアプリについて',
+  version: 'バージョン',
+};
