@@ -44,6 +44,8 @@ module.exports = defineConfig([
   {
     rules: {
       eqeqeq: 'error',
+      // TypeScript checks namespace members.
+      'import/namespace': 'off',
       'no-nested-ternary': 'error',
       'import/order': [
         'error',
@@ -63,7 +65,8 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      '@typescript-eslint/no-deprecated': 'error',
+      // react-native-svg deprecates x and y as transforms, which also flags them on Rect.
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y'] }],
       '@typescript-eslint/no-misused-promises': [
         'error',
         { checksVoidReturn: { attributes: false } },

@@ -23,8 +23,12 @@ export interface MatchedRow {
 
 export type MergeRow = NewRow | MatchedRow;
 
-/** One row for each incoming item, in id order. */
-export type MergePlan = readonly MergeRow[];
+export interface MergePlan {
+  /** The stockpile that `rows` were computed against. */
+  stockpile: Stockpile;
+  /** One row for each incoming item, in id order. */
+  rows: readonly MergeRow[];
+}
 
 export interface MergeSelection {
   mergePlan: MergePlan;
@@ -42,31 +46,32 @@ export function buildMergePlan(
   const openEntries = indexOpenEntries(stockpile.restockEntries);
   const deletedItemIds = new Set(stockpile.deletedItemIds);
 
-  return incomingItems.map((incoming) => {
+  const rows = incomingItems.map((incoming): MergeRow => {
     const item = matches.get(incoming.id);
     return item
       ? buildMatchedRow(item, openEntries.get(item.id), incoming, today)
       : { kind: 'new', incoming, wasDeleted: deletedItemIds.has(incoming.id) };
   });
+  return { stockpile, rows };
 }
 
 export function countSelectedRows(
   { mergePlan, excludedIds }: MergeSelection,
   kind: MergeRow['kind'],
 ): number {
-  return mergePlan.filter((row) => row.kind === kind && !excludedIds.has(row.incoming.id)).length;
+  return mergePlan.rows.filter((row) => row.kind === kind && !excludedIds.has(row.incoming.id))
+    .length;
 }
 
 export function applyMergePlan(
-  stockpile: Stockpile,
-  { mergePlan, excludedIds }: MergeSelection,
+  { mergePlan: { stockpile, rows }, excludedIds }: MergeSelection,
   context: ChangeContext,
 ): Stockpile {
   // The keys are the ids before the import, so a replaced item keeps its position.
   const items = new Map(stockpile.items.map((item) => [item.id, item]));
   const usedQuantities = new Map<string, number>();
 
-  for (const row of mergePlan) {
+  for (const row of rows) {
     const { id, usedQuantity, ...fields } = row.incoming;
     const isSelected = !excludedIds.has(id);
     if (row.kind === 'new') {

@@ -19,7 +19,6 @@ export interface BillingActions {
   loadOffers: () => Promise<OffersResult>;
   purchasePlan: (plan: Plan) => Promise<BillingFailure | null>;
   restorePurchases: () => Promise<BillingFailure | null>;
-  openSubscriptionManagement: () => Promise<BillingFailure | null>;
   refreshEntitlement: () => Promise<void>;
 }
 
@@ -57,9 +56,6 @@ export function createBillingActions(store: AppStore, { billing }: Services): Bi
     purchasePlan: (plan) => awaitTransaction(billing.purchase(plan), 'refused'),
 
     restorePurchases: () => awaitTransaction(billing.restore(), 'nothingToRestore'),
-
-    openSubscriptionManagement: () =>
-      billing.openSubscriptionManagement().then(() => null, getErrorCode),
 
     async refreshEntitlement() {
       const entitlementAtRequest = getEntitlement();

@@ -8,7 +8,7 @@ import type { Services } from '@/services/services';
 import type { Localization } from '@/shared/i18n/localization';
 import { type AppStore, commitChanges, createChangeContext } from './app-store';
 
-type ChangeResult = 'applied' | 'itemLimitReached' | 'storageFull';
+type ChangeResult = 'applied' | 'itemLimitReached' | 'storageFull' | 'outdated';
 
 export interface StockpileActions {
   addItem: (fields: ItemFields) => ChangeResult;
@@ -91,9 +91,15 @@ export function createStockpileActions(store: AppStore, services: Services): Sto
     },
 
     importItems(selection) {
+      // The second press of a double tap carries the plan that the first one has applied.
+      if (selection.mergePlan.stockpile !== store.getState().stored.stockpile) return 'outdated';
       if (exceedsItemLimit(countSelectedRows(selection, 'new'))) return 'itemLimitReached';
       const message = getLocalization().t('notices.imported');
-      return applyChange(applyMergePlan, selection, { message, hasUndo: true, hasHaptic: true });
+      return applyChange(
+        (_stockpile, input, context) => applyMergePlan(input, context),
+        selection,
+        { message, hasUndo: true, hasHaptic: true },
+      );
     },
 
     undoLastChange() {

@@ -1,15 +1,24 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
+import type { Item } from '@/domain/item';
 import { useRequiredContext } from '@/shared/use-required-context';
 import type { Actions } from './actions';
 import type { AppState, AppStore } from './app-store';
 
 export const StoreContext = createContext<{ store: AppStore; actions: Actions } | null>(null);
 
+export function useAppStore(): AppStore {
+  return useRequiredContext(StoreContext, 'StoreContext').store;
+}
+
 export function useAppState<Selection>(selector: (state: AppState) => Selection): Selection {
-  return useStore(useRequiredContext(StoreContext, 'StoreContext').store, selector);
+  return useStore(useAppStore(), selector);
 }
 
 export function useActions(): Actions {
   return useRequiredContext(StoreContext, 'StoreContext').actions;
+}
+
+export function useItem(itemId: string | undefined): Item | undefined {
+  return useAppState((state) => state.stored.stockpile.items.find((item) => item.id === itemId));
 }

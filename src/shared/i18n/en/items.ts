@@ -36,7 +36,11 @@ export const items = {
     closeSearch: 'Close search',
     markUsed: 'Mark {{name}} as used',
     lotSplit: '{{firstQuantity, number}} first, {{laterQuantity, number}} later',
-    sections: { expired: 'Expired', expiring: 'Within 30 days', later: 'Later' },
+    sections: {
+      expired: 'Expired · {{count, number}}',
+      expiring: 'Within 30 days · {{count, number}}',
+      later: 'Later · {{count, number}}',
+    },
     rowLabel: '{{name}}, {{category}}, {{quantity}}, {{status}}',
     rowStatus: {
       expired: 'expired {{date}}, {{daysLeft}}',
@@ -89,7 +93,6 @@ export const items = {
       toilet: 'Uses per {{unit}}',
     },
     coverage: '{{days}} for {{people}}',
-    underOneDay: 'under a day',
     firstLot: 'Use first',
     laterLot: 'Use later',
     removeLot: 'Remove date {{number}}',
@@ -153,7 +156,6 @@ export const items = {
     someLeft: '{{quantity}} will be left.',
     restock_one: '{{quantity}} goes on your restock list.',
     restock_other: '{{quantity}} go on your restock list.',
-    takenLot: '{{count, number}} ({{date}})',
     takenFrom: 'Oldest first: {{lots}}.',
     confirm: 'Mark {{count, number}} as used',
     confirmInvalid: 'Mark as used',

@@ -47,5 +47,4 @@ export const legal = {
       body: 'Nutshelf is set in Pretendard JP, © 2021 Kil Hyung-jin, used under the SIL Open Font License 1.1.',
     },
   },
-  showLicense: 'Read the full font license',
 } as const;

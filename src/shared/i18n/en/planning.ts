@@ -43,6 +43,7 @@ export const planning = {
     target: 'Target',
     toiletUses: 'Toilet uses',
     toiletUsesHint: 'per person per day',
+    countError: 'Enter {{min}} to {{max}}.',
   },
   preparedness: {
     setupTitle: 'Set up your household',
@@ -51,7 +52,7 @@ export const planning = {
     lasts: 'Your stock lasts',
     headline: '{{coverageDays, number}} of {{targetDays}} days',
     allTargetsMet: 'every target met',
-    nothingCounted: 'add water, meals and toilet kits',
+    nothingCounted: 'nothing counted yet',
     runsOutFirst: {
       water: 'water runs out first',
       staple: 'meals run out first',
@@ -70,7 +71,8 @@ export const planning = {
     targetMet: 'Target met',
     expiredAmount: '{{amount}} expired, not counted',
     seeRestock: 'See what to buy',
-    basis: 'Per person per day: 3 L of water, 3 meals and {{toiletUses}} of the toilet.',
+    basis_one: 'Per person per day: 3 L of water, 3 meals and {{count}} toilet use.',
+    basis_other: 'Per person per day: 3 L of water, 3 meals and {{count}} toilet uses.',
   },
   forecast: {
     title: 'If you buy nothing',
@@ -86,7 +88,7 @@ export const planning = {
   print: {
     title: 'Our emergency stock',
     printedOn: 'Printed {{date}}',
-    noLocation: 'No location',
+    empty: 'Add an item first, then print your list.',
     failed: "Couldn't print your list. Please try again.",
   },
 } as const;

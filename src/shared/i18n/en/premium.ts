@@ -8,10 +8,7 @@ export const premium = {
     active: 'Premium is on',
   },
   usage: '{{itemCount, number}} of {{limit}} items used',
-  reasons: {
-    addItem: 'Adding this item needs Premium. What you typed is kept.',
-    import: 'This import needs Premium. Your preview is kept.',
-  },
+  reasons: { addItem: 'This item needs more room', import: 'This import needs more room' },
   benefits: {
     unlimited: 'Add and import as many items as you like',
     itemsStay: 'Your items stay, even if you cancel',

@@ -20,7 +20,7 @@ export const settings = {
   import: 'Import a share code',
   print: 'Print your list',
   plan: 'Plan',
-  planStatuses: { free: 'Free', trial: 'Free trial', active: 'Active', expired: 'Ended' },
+  planStatuses: { free: 'Free plan', trial: 'Free trial', active: 'Active', expired: 'Ended' },
   itemUsage: '{{itemCount, number}} of {{limit}} items',
   about: 'About',
   version: 'Version',

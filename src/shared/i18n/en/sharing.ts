@@ -34,10 +34,10 @@ export const sharing = {
       corrupt: 'It was cut short or changed on the way. Ask for it again, as a file or by e-mail.',
       unsupportedVersion: 'It was made by a newer version. Update Nutshelf, then try again.',
       tooLarge: "It's too large to be a share code.",
-      emptyClipboard:
-        'There was nothing to paste. Copy the message first, and allow pasting if asked.',
-      fileFailed: "The file didn't open. Save it to your phone, then try again.",
     },
+    emptyClipboard:
+      'There was nothing to paste. Copy the message first, and allow pasting if asked.',
+    fileFailed: "The file didn't open. Save it to your phone, then try again.",
     summary: '{{newCount, number}} new, {{matchedCount, number}} matched',
     nothingDeleted: 'Nothing on your list is deleted.',
     nothingToChange: 'Nothing to change. Your list is up to date.',
@@ -49,12 +49,12 @@ export const sharing = {
     alreadyBought: 'Already bought: leaves your restock list',
     leavesRestock: 'Leaves your restock list',
     change: '{{before}} → {{after}}',
+    quantityChange: '{{localQuantity, number}} → {{after}}',
     emptyValue: 'none',
     fields: {
       name: 'Name',
       category: 'Category',
       unitAmount: 'Amount each',
-      lots: 'Dates',
       location: 'Location',
       note: 'Note',
       usedQuantity: 'Used, to buy again',

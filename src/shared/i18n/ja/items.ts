@@ -32,7 +32,11 @@ export const items = {
     closeSearch: '検索を閉じる',
     markUsed: '{{name}}を使った',
     lotSplit: '先に使う分 {{firstQuantity, number}}、残り {{laterQuantity, number}}',
-    sections: { expired: '期限切れ', expiring: '30日以内', later: 'まだ先' },
+    sections: {
+      expired: '期限切れ · {{count, number}}',
+      expiring: '30日以内 · {{count, number}}',
+      later: 'まだ先 · {{count, number}}',
+    },
     rowLabel: '{{name}}、{{category}}、{{quantity}}、{{status}}',
     rowStatus: {
       expired: '{{date}}に期限切れ、{{daysLeft}}',
@@ -83,7 +87,6 @@ export const items = {
       toilet: '1{{unit}}あたりの回数',
     },
     coverage: '{{people}}で{{days}}',
-    underOneDay: '1日未満',
     firstLot: '先に使う分',
     laterLot: 'あとで使う分',
     removeLot: '{{number}}番目の期限を削除',
@@ -145,7 +148,6 @@ export const items = {
     noneLeft: '在庫はなくなります。',
     someLeft: '残りは{{quantity}}になります。',
     restock_other: '{{quantity}}を買い足しリストに入れます。',
-    takenLot: '{{count, number}}（{{date}}）',
     takenFrom: '期限が近い順：{{lots}}',
     confirm: '使った分を記録する',
     confirmInvalid: '使った分を記録する',

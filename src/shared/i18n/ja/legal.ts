@@ -47,5 +47,4 @@ export const legal = {
       body: 'Nutshelfは、SIL Open Font License 1.1に基づき Pretendard JP（© 2021 Kil Hyung-jin）を使用しています。',
     },
   },
-  showLicense: 'ライセンス全文を読む（英語）',
 };

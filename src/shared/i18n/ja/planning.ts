@@ -38,6 +38,7 @@ export const planning = {
     target: '目標',
     toiletUses: 'トイレの回数',
     toiletUsesHint: '1人1日あたり',
+    countError: '{{min}}〜{{max}}で入力',
   },
   preparedness: {
     setupTitle: '世帯を設定しましょう',
@@ -46,7 +47,7 @@ export const planning = {
     lasts: '今の備蓄で過ごせる日数',
     headline: '{{coverageDays, number}}日 / {{targetDays}}日',
     allTargetsMet: 'すべて目標達成',
-    nothingCounted: '水・主食・トイレを登録しましょう',
+    nothingCounted: 'まだ備蓄がありません',
     runsOutFirst: {
       water: '最初になくなるのは水',
       staple: '最初になくなるのは主食',
@@ -63,7 +64,7 @@ export const planning = {
     targetMet: '目標達成',
     expiredAmount: '期限切れの{{amount}}は含みません',
     seeRestock: '買うものを見る',
-    basis: '1人1日あたり、水3L・主食3食・トイレ{{toiletUses}}で計算しています。',
+    basis_other: '1人1日あたり、水3L・主食3食・トイレ{{count}}回で計算しています。',
   },
   forecast: {
     title: 'このまま買い足さないと',
@@ -79,7 +80,7 @@ export const planning = {
   print: {
     title: 'わが家の防災備蓄',
     printedOn: '{{date}} 印刷',
-    noLocation: '保管場所なし',
+    empty: '備蓄を登録すると印刷できます。',
     failed: '印刷できませんでした。もう一度お試しください。',
   },
 };

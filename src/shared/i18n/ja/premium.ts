@@ -8,10 +8,7 @@ export const premium = {
     active: 'プレミアムを利用中です',
   },
   usage: '{{itemCount, number}} / {{limit}}品目を使用',
-  reasons: {
-    addItem: 'この品目の追加にはプレミアムが必要です。入力内容は残っています。',
-    import: 'この取り込みにはプレミアムが必要です。確認中の内容は残っています。',
-  },
+  reasons: { addItem: '追加すると上限を超えます', import: '取り込むと上限を超えます' },
   benefits: {
     unlimited: '品目数の上限なく追加・取り込み',
     itemsStay: '解約しても登録した品目はそのまま',

@@ -19,7 +19,7 @@ export const settings = {
   import: '共有コードを取り込む',
   print: 'リストを印刷',
   plan: 'プラン',
-  planStatuses: { free: '無料', trial: '無料体験中', active: '利用中', expired: '終了' },
+  planStatuses: { free: '無料プラン', trial: '無料体験中', active: '利用中', expired: '終了' },
   itemUsage: '{{itemCount, number}} / {{limit}}品目',
   about: 'このアプリについて',
   version: 'バージョン',

@@ -36,10 +36,10 @@ export const sharing = {
         '途中で切れたか、内容が変わっています。ファイルかメールで送り直してもらってください。',
       unsupportedVersion: '新しいバージョンで作られたコードです。Nutshelfを更新してください。',
       tooLarge: '共有コードとしては大きすぎます。',
-      emptyClipboard:
-        '貼り付ける内容がありません。メッセージをコピーし、ペーストを許可してください。',
-      fileFailed: 'ファイルを開けませんでした。端末に保存してからお試しください。',
     },
+    emptyClipboard:
+      '貼り付ける内容がありません。メッセージをコピーし、ペーストを許可してください。',
+    fileFailed: 'ファイルを開けませんでした。端末に保存してからお試しください。',
     summary: '新規{{newCount, number}}件、一致{{matchedCount, number}}件',
     nothingDeleted: '今ある品目は削除されません。',
     nothingToChange: '変更はありません。リストは最新です。',
@@ -50,12 +50,12 @@ export const sharing = {
     alreadyBought: '購入済み：買い足しリストから外れます',
     leavesRestock: '買い足しリストから外れます',
     change: '{{before}} → {{after}}',
+    quantityChange: '{{localQuantity, number}} → {{after}}',
     emptyValue: 'なし',
     fields: {
       name: '品名',
       category: '種類',
       unitAmount: '1つあたりの量',
-      lots: '期限',
       location: '保管場所',
       note: 'メモ',
       usedQuantity: '使った分の買い足し',

@@ -4,8 +4,8 @@ import { type AppStore, type Notice, selectVisibleNotice } from './app-store';
 const UNDO_TIMEOUT_MS = 8000;
 const MESSAGE_TIMEOUT_MS = 5000;
 
-/** Clears each notice some seconds after it becomes visible. */
-export function startNoticeTimeout(store: AppStore, { screenReader }: Services): Unsubscribe {
+/** Announces each notice when it becomes visible, and clears it some seconds later. */
+export function startNoticeLifecycle(store: AppStore, { screenReader }: Services): Unsubscribe {
   let timerId: ReturnType<typeof setTimeout> | undefined;
 
   async function expireNotice(notice: Notice): Promise<void> {
@@ -19,6 +19,7 @@ export function startNoticeTimeout(store: AppStore, { screenReader }: Services):
     if (notice === selectVisibleNotice(previousState)) return;
     clearTimeout(timerId);
     if (!notice) return;
+    screenReader.announceMessage(notice.message);
     const timeoutMs = notice.undoStockpile ? UNDO_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
     timerId = setTimeout(() => void expireNotice(notice), timeoutMs);
   });

@@ -1,0 +1,69 @@
+import { useScrollToTop } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { LAYOUT_ANIMATION } from '@/shared/motion';
+import { contentColumn, spacing } from '@/shared/theme';
+import { type CardAppearance, CardListCell } from './CardListCell';
+
+// Lets the last row scroll clear of the floating button and the snackbar.
+const BOTTOM_CLEARANCE = 80;
+
+export interface CardSection<Row> extends CardAppearance {
+  rows: readonly Row[];
+}
+
+interface CardListProps<Row> {
+  sections: readonly CardSection<Row>[];
+  getRowKey: (row: Row) => string;
+  renderRow: (row: Row, section: CardSection<Row>) => ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A virtualized list that draws each section as one card. */
+export function CardList<Row>({
+  sections,
+  getRowKey,
+  renderRow,
+  header,
+  footer,
+}: CardListProps<Row>): ReactNode {
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+  const cells = sections.flatMap((section) =>
+    section.rows.map((row, rowIndex) => ({ section, row, rowIndex })),
+  );
+
+  return (
+    <Animated.FlatList
+      ref={listRef}
+      data={cells}
+      keyExtractor={({ row }) => getRowKey(row)}
+      renderItem={({ item: { section, row, rowIndex } }) => (
+        <CardListCell
+          tone={section.tone}
+          outerTitle={section.outerTitle}
+          innerTitle={section.innerTitle}
+          isFirst={rowIndex === 0}
+          isLast={rowIndex === section.rows.length - 1}
+        >
+          {renderRow(row, section)}
+        </CardListCell>
+      )}
+      ListHeaderComponent={<View style={styles.block}>{header}</View>}
+      ListFooterComponent={<View style={styles.block}>{footer}</View>}
+      itemLayoutAnimation={LAYOUT_ANIMATION}
+      skipEnteringExitingAnimations
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...contentColumn, paddingBottom: BOTTOM_CLEARANCE },
+  block: { gap: spacing.md, marginBottom: spacing.md },
+});

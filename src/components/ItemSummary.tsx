@@ -1,0 +1,43 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size, spacing } from '@/shared/theme';
+import { CategoryTile, type CategoryTileProps } from './CategoryTile';
+import { Typography } from './Typography';
+
+interface ItemSummaryProps extends PropsWithChildren<Omit<CategoryTileProps, 'isLarge'>> {
+  title: string;
+}
+
+/** The leading part of a list row: the category tile, a title, and `children` below the title. */
+export function ItemSummary({
+  category,
+  appearance,
+  title,
+  children,
+}: ItemSummaryProps): ReactNode {
+  return (
+    <View style={styles.summary}>
+      <CategoryTile category={category} appearance={appearance} />
+      <View style={styles.text}>
+        <Typography variant="bodyBold" tone={appearance === 'inactive' ? 'textSecondary' : 'text'}>
+          {title}
+        </Typography>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: size.row,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  text: { flex: 1 },
+});
