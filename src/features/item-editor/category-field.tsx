@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ButtonRow } from '@/components/ButtonRow';
+import { CATEGORY_STYLES } from '@/components/CategoryTile';
+import { Chip } from '@/components/Chip';
+import { FormField } from '@/components/FormField';
+import { CATEGORIES, type Category, DEFAULT_UNITS } from '@/domain/item';
+import { useIsStacked } from '@/shared/text-scale';
+import type { ItemDraft } from './item-form';
+import { useItemField } from './use-item-field';
+
+export function CategoryField(): ReactNode {
+  const { t } = useTranslation();
+  const { getValues, setValue } = useFormContext<ItemDraft>();
+  const { value: selectedCategory, onChange } = useItemField('category');
+  const chipWidth = useIsStacked() ? '45%' : '30%';
+
+  function selectCategory(category: Category): void {
+    // A unit that the user chose is kept.
+    if (getValues('unit') === DEFAULT_UNITS[selectedCategory])
+      setValue('unit', DEFAULT_UNITS[category]);
+    onChange(category);
+  }
+
+  return (
+    <FormField label={t('editor.category')}>
+      <ButtonRow>
+        {CATEGORIES.map((category) => (
+          <Chip
+            key={category}
+            role="radio"
+            icon={CATEGORY_STYLES[category].icon}
+            label={t(`categories.${category}`)}
+            minWidth={chipWidth}
+            isSelected={category === selectedCategory}
+            onPress={() => selectCategory(category)}
+          />
+        ))}
+      </ButtonRow>
+    </FormField>
+  );
+}
