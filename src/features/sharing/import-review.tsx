@@ -1,0 +1,88 @@
+import { useRouter } from 'expo-router';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { MascotCard } from '@/components/MascotCard';
+import { ScreenLayout } from '@/components/ScreenLayout';
+import { StackHeader } from '@/components/StackHeader';
+import { canAddItems, FREE_ITEM_LIMIT } from '@/domain/entitlement';
+import { buildMergePlan, countSelectedRows } from '@/domain/merge-plan';
+import type { SharePayload } from '@/domain/share-payload';
+import { useActions, useAppState } from '@/store/store-context';
+import { type ImportCounts, ImportDone } from './import-done';
+import { MergeList } from './merge-list';
+
+interface ImportReviewProps {
+  payload: SharePayload;
+  onCancel: () => void;
+}
+
+export function ImportReview({ payload, onCancel }: ImportReviewProps): ReactNode {
+  const { t } = useTranslation();
+  const actions = useActions();
+  const router = useRouter();
+  const { stockpile, entitlement } = useAppState((state) => state.stored);
+  const today = useAppState((state) => state.today);
+  const [excludedIds, setExcludedIds] = useState<ReadonlySet<string>>(new Set());
+  const [importedCounts, setImportedCounts] = useState<ImportCounts | null>(null);
+
+  const mergePlan = useMemo(
+    () => buildMergePlan(stockpile, payload, today),
+    [stockpile, payload, today],
+  );
+  const selection = { mergePlan, excludedIds };
+  const addedCount = countSelectedRows(selection, 'new');
+  const updatedCount = countSelectedRows(selection, 'changed');
+  const newCount = mergePlan.rows.filter((row) => row.kind === 'new').length;
+  const hasChanges = mergePlan.rows.some((row) => row.kind !== 'unchanged');
+
+  function confirmImport(): void {
+    const result = actions.importItems(selection);
+    if (result === 'itemLimitReached')
+      router.navigate({ pathname: '/paywall', params: { reason: 'import' } });
+    if (result !== 'applied') return;
+    setImportedCounts({ addedCount, updatedCount });
+    void actions.requestPermissionOnce();
+  }
+
+  // After Undo the plan has selected changes again, which brings the preview back.
+  if (importedCounts && addedCount + updatedCount === 0)
+    return <ImportDone counts={importedCounts} />;
+
+  return (
+    <ScreenLayout
+      hasList
+      header={<StackHeader title={t('import.title')} />}
+      footer={
+        <ButtonRow>
+          <Button variant="outlined" label={t('common.cancel')} onPress={onCancel} />
+          <Button label={t('common.confirm')} flexGrow={1} onPress={confirmImport} />
+        </ButtonRow>
+      }
+    >
+      <MergeList
+        rows={mergePlan.rows}
+        excludedIds={excludedIds}
+        onChangeExcludedIds={setExcludedIds}
+      >
+        <MascotCard
+          mood="happy"
+          title={t('import.summary', { newCount, matchedCount: mergePlan.rows.length - newCount })}
+          message={t(hasChanges ? 'import.nothingDeleted' : 'import.nothingToChange')}
+        />
+        {!canAddItems(entitlement, stockpile.items.length, addedCount) && (
+          <Banner
+            tone="warning"
+            title={t('import.limitTitle')}
+            message={t('import.limitMessage', {
+              itemCount: stockpile.items.length + addedCount,
+              limit: FREE_ITEM_LIMIT,
+            })}
+          />
+        )}
+      </MergeList>
+    </ScreenLayout>
+  );
+}
