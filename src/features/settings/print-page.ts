@@ -1,0 +1,90 @@
+import escapeHtml from 'escape-html';
+import type { CalendarDate } from '@/domain/calendar-date';
+import type { Household } from '@/domain/household';
+import type { Item } from '@/domain/item';
+import { groupItemsByLocation, type LocationGroup } from '@/domain/locations';
+import { isExpired, type Lot } from '@/domain/lots';
+import { computeSupplyMeters, type SupplyMeter } from '@/domain/preparedness';
+import { sortItems } from '@/domain/stock-list';
+import { joinFacts } from '@/shared/i18n/formatters';
+import type { Localization } from '@/shared/i18n/localization';
+import { describeMeter } from '@/shared/i18n/meter-text';
+import { PRINT_STYLES } from './print-styles';
+
+// The numbers of lots that fit on one page in each layout. Beyond them the type is dense.
+const MAX_SINGLE_COLUMN_LOTS = 28;
+const MAX_TWO_COLUMN_LOTS = 64;
+
+interface PrintInput {
+  items: readonly Item[];
+  household: Household;
+  today: CalendarDate;
+  localization: Localization;
+}
+
+/** Builds the HTML of the printed list. Names, notes and locations are escaped. */
+export function buildPrintPage(input: PrintInput): string {
+  const { items, household, today, localization } = input;
+  const { t, formatters, language } = localization;
+  const meters = Object.values(computeSupplyMeters(items, household, today));
+  const summary = joinFacts(
+    t('common.items', { count: items.length }),
+    household.configured && t('common.people', { count: household.members }),
+    t('print.printedOn', { date: formatters.formatDate(today) }),
+  );
+
+  return `<!doctype html>
+<html lang="${language}">
+<head><meta charset="utf-8"><title>${t('print.title')}</title><style>${PRINT_STYLES}</style></head>
+<body class="${getLayoutClass(items)}">
+<header><h1>${t('print.title')}</h1><span class="secondary">${summary}</span></header>
+<div class="meters">${meters.map((meter) => renderMeter(meter, input)).join('')}</div>
+<main>${groupItemsByLocation(sortItems(items))
+    .map((group) => renderGroup(group, input))
+    .join('')}</main>
+</body>
+</html>`;
+}
+
+function getLayoutClass(items: readonly Item[]): string {
+  const lotCount = items.reduce((count, item) => count + item.lots.length, 0);
+  if (lotCount <= MAX_SINGLE_COLUMN_LOTS) return '';
+  return lotCount <= MAX_TWO_COLUMN_LOTS ? 'two-columns' : 'two-columns dense';
+}
+
+/** Without a household there is no target, so only the amount held is shown. */
+function renderMeter(meter: SupplyMeter, { household, localization }: PrintInput): string {
+  const { title, percent, amounts, status } = describeMeter(meter, localization.t);
+  if (!household.configured) {
+    const amount = localization.formatters.formatAmount(meter.availableAmount, meter.category);
+    return `<div class="meter"><b><span>${title}</span>${amount}</b></div>`;
+  }
+  return `<div class="meter"><b><span>${title}</span>${percent}</b>
+<div class="bar"><div style="width: ${meter.percent}%"></div></div>${joinFacts(amounts, status)}</div>`;
+}
+
+function renderGroup({ location, items }: LocationGroup, input: PrintInput): string {
+  const title = escapeHtml(location || input.localization.t('common.noLocation'));
+  return `<section><h2>${title}</h2>${items.map((item) => renderItem(item, input)).join('')}</section>`;
+}
+
+function renderItem(item: Item, input: PrintInput): string {
+  const { formatQuantity } = input.localization.formatters;
+  const label = `${escapeHtml(item.name)} <i class="secondary">${escapeHtml(item.note)}</i>`;
+  const lots = item.lots.map(
+    (lot, index) => `<div class="lot"><span class="name">${index === 0 ? label : ''}</span>
+<span>${formatQuantity(lot.quantity, item.unit)}</span>${renderExpiry(lot, input)}</div>`,
+  );
+  return `<div class="item">${lots.join('')}</div>`;
+}
+
+function renderExpiry(
+  { quantity, expiry }: Lot,
+  { today, localization: { t, formatters } }: PrintInput,
+): string {
+  if (quantity === 0) return `<span class="date secondary">${t('expiry.usedUp')}</span>`;
+  const date = formatters.formatExpiry(expiry);
+  return isExpired(expiry, today)
+    ? `<span class="date expired">${t('restock.reasons.expired')} ${date}</span>`
+    : `<span class="date">${date}</span>`;
+}
