@@ -4,7 +4,7 @@ import type { Localization } from '@/shared/i18n/localization';
 import { type Actions, createActions } from '@/store/actions';
 import { type AppStore, createAppStore } from '@/store/app-store';
 import { startEntitlementSync } from '@/store/entitlement-sync';
-import { startNoticeTimeout } from '@/store/notice-timeout';
+import { startNoticeLifecycle } from '@/store/notice-lifecycle';
 import { startPersistence, startRecoveryCopies } from '@/store/persistence';
 import { startReminderSync } from '@/store/reminder-sync';
 import { startClockRefresh } from './clock-refresh';
@@ -30,7 +30,7 @@ export function createAppRuntime(
       startRecoveryCopies(store, services),
       startReminderSync(store, services),
       startEntitlementSync(store, actions, services),
-      startNoticeTimeout(store, services),
+      startNoticeLifecycle(store, services),
       // Starts last, because its first refresh triggers the reminder and entitlement syncs.
       startClockRefresh(services, actions.refreshClock),
     ];

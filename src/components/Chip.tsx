@@ -14,7 +14,7 @@ interface ChipProps {
   accessibilityLabel?: string;
   isSelected?: boolean;
   /** Makes the chip grow from this width to fill its row. */
-  minWidth?: DimensionValue;
+  flexBasis?: DimensionValue;
 }
 
 export function Chip({
@@ -24,7 +24,7 @@ export function Chip({
   icon,
   accessibilityLabel,
   isSelected,
-  minWidth,
+  flexBasis,
 }: ChipProps): ReactNode {
   const colors = useColors();
   const tone = isSelected ? 'primary' : 'text';
@@ -37,7 +37,7 @@ export function Chip({
       onPress={onPress}
       style={[
         styles.chip,
-        minWidth !== undefined && [styles.growing, { minWidth }],
+        flexBasis !== undefined && [styles.growing, { flexBasis }],
         isSelected
           ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
           : { backgroundColor: colors.surface, borderColor: colors.border },

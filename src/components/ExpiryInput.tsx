@@ -42,7 +42,7 @@ export function ExpiryInput({
   const { dateOrder, formatDate, formatExpiry, formatLongDate } = useFormatters();
   const { screenReader } = useServices();
   const today = useAppState((state) => state.today);
-  const chipWidth = useIsStacked() ? '40%' : '20%';
+  const chipWidth = useIsStacked() ? '40%' : 'auto';
   const [isTyping, setIsTyping] = useState(false);
 
   const result = value === null ? null : parseExpiryInput(value, dateOrder);
@@ -100,7 +100,7 @@ export function ExpiryInput({
           <Chip
             key={yearCount}
             label={t('expiry.addYears', { count: yearCount })}
-            minWidth={chipWidth}
+            flexBasis={chipWidth}
             onPress={() =>
               selectExpiry(addCalendarMonths(date ?? today, yearCount * MONTHS_PER_YEAR))
             }
@@ -108,7 +108,7 @@ export function ExpiryInput({
         ))}
         <Chip
           label={t('expiry.none')}
-          minWidth={chipWidth}
+          flexBasis={chipWidth}
           isSelected={value === null}
           onPress={() => selectExpiry(null)}
         />

@@ -67,7 +67,7 @@ export function UsedSheet({ item, onClose }: UsedSheetProps): ReactNode {
             key={count}
             role="radio"
             label={count === stockQuantity ? t('usedSheet.all', { count }) : String(count)}
-            minWidth="18%"
+            flexBasis="18%"
             isSelected={count === quantity}
             onPress={() => setQuantityText(String(count))}
           />

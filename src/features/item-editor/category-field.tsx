@@ -32,7 +32,7 @@ export function CategoryField(): ReactNode {
             role="radio"
             icon={CATEGORY_STYLES[category].icon}
             label={t(`categories.${category}`)}
-            minWidth={chipWidth}
+            flexBasis={chipWidth}
             isSelected={category === selectedCategory}
             onPress={() => selectCategory(category)}
           />

@@ -34,7 +34,7 @@ export function EmptyStock(): ReactNode {
               key={presetId}
               icon={CATEGORY_STYLES[category].icon}
               label={t(`presets.${presetId}`)}
-              minWidth="25%"
+              flexBasis="auto"
               onPress={() => router.navigate({ pathname: '/item-editor', params: { presetId } })}
             />
           );

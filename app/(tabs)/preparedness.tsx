@@ -1,0 +1,1 @@
+export { PreparednessScreen as default } from '@/features/preparedness/preparedness-screen';
