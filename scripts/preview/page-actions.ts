@@ -7,10 +7,6 @@ export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true }).last();
 }
 
-export function getField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true }).last();
-}
-
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return getButton(page, name).click();
 }
@@ -35,4 +31,11 @@ export async function dragLeft(row: Locator, distance: number): Promise<() => Pr
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
   return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/** Clicks first, which waits until the field has stopped moving. */
+export async function fillField(page: Page, name: string, text: string): Promise<void> {
+  const field = page.getByRole('textbox', { name, exact: true }).last();
+  await field.click();
+  await field.fill(text);
 }

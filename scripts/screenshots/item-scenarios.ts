@@ -1,4 +1,4 @@
-import { getField, pressButton } from '../preview/page-actions';
+import { fillField, pressButton } from '../preview/page-actions';
 import { FRESH_INSTALL, getItemPath, type Scenarios, scrollToEnd } from './scenario';
 import { emptyCurryItem } from './stock-scenarios';
 
@@ -8,10 +8,10 @@ export const ITEM_SCENARIOS: Scenarios = {
   editor: {
     path: '/item-editor?presetId=water2L',
     hasVariants: true,
-    interact: (page, t) => getField(page, t('expiry.label')).fill('2029.03'),
+    interact: (page, t) => fillField(page, t('expiry.label'), '2029.03'),
   },
   'editor-new': { ...FRESH_INSTALL, path, hasVariants: true },
-  'editor-suggestions': { path, interact: (page) => getField(page, 'Name').fill('wat') },
+  'editor-suggestions': { path, interact: (page) => fillField(page, 'Name', 'wat') },
   'editor-editing': { path: getItemPath(path, 'rice') },
   'editor-several-lots': { path: getItemPath(path, 'water'), interact: scrollToEnd },
   'editor-errors': { ...FRESH_INSTALL, path, interact: (page) => pressButton(page, 'Save') },
@@ -29,7 +29,7 @@ export const ITEM_SCENARIOS: Scenarios = {
   'editor-discard': {
     path,
     async interact(page) {
-      await getField(page, 'Name').fill('Candles');
+      await fillField(page, 'Name', 'Candles');
       await pressButton(page, 'Close');
     },
   },

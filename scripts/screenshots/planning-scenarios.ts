@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 import type { StoredState } from '@/domain/stored-state';
-import { dragLeft, getButton, getField, pressButton } from '../preview/page-actions';
+import { dragLeft, getButton, fillField, pressButton } from '../preview/page-actions';
 import { FRESH_INSTALL, getSampleItem, keepItems, type Scenarios } from './scenario';
 
 const RESTOCK_PATH = '/restock';
@@ -8,7 +8,7 @@ const PREPAREDNESS_PATH = '/preparedness';
 
 async function fillBoughtSheet(page: Page, label: string, text: string): Promise<void> {
   await pressButton(page, 'Bought Canned tuna');
-  await getField(page, label).fill(text);
+  await fillField(page, label, text);
 }
 
 function removeExpiredItem(state: StoredState): void {

@@ -3,7 +3,7 @@ import { encodeShareCode, MAX_IMPORT_TEXT_LENGTH } from '@/domain/share-code';
 import { buildSharePayload } from '@/domain/share-payload';
 import type { StoredState } from '@/domain/stored-state';
 import type { Localization } from '@/shared/i18n/localization';
-import { getField, pressButton } from '../preview/page-actions';
+import { fillField, pressButton } from '../preview/page-actions';
 import { PREVIEW_NOW } from '../preview/preview-page';
 import { createFamilyState, getSampleItem, type Scenario, type Scenarios } from './scenario';
 
@@ -47,7 +47,7 @@ function createImportScenario(
   return {
     path: '/import',
     async interact(page: Page, t, localization) {
-      await getField(page, t('import.field')).fill(createText(localization));
+      await fillField(page, t('import.field'), createText(localization));
       await pressButton(page, t('import.submit'));
       if (nextButtonName) await pressButton(page, nextButtonName);
     },
@@ -69,7 +69,7 @@ export const SHARING_SCENARIOS: Scenarios = {
   'import-newer-version': createImportScenario(() => 'STK2:eNqtz71OwzAQ'),
   'import-too-large': {
     path: '/import',
-    interact: (page) => getField(page, 'Share code').fill('a '.repeat(MAX_IMPORT_TEXT_LENGTH)),
+    interact: (page) => fillField(page, 'Share code', 'a '.repeat(MAX_IMPORT_TEXT_LENGTH)),
   },
   'import-nothing-to-change': createImportScenario(() => encodeState(createFamilyState())),
   'import-over-limit': { ...createImportScenario(createRelativeCode), itemCount: 19 },

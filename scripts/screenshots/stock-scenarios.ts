@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import type { StoredState } from '@/domain/stored-state';
 import { STATE_KEY } from '@/store/persistence';
 import { BROWSER_RECOVERY_KEY } from '../../dev/fake-settings';
-import { dragLeft, getButton, getField, pressButton, selectOption } from '../preview/page-actions';
+import { dragLeft, getButton, fillField, pressButton, selectOption } from '../preview/page-actions';
 import {
   createFamilyState,
   FRESH_INSTALL,
@@ -28,7 +28,7 @@ async function markRiceUsed(page: Page, t: TFunction): Promise<void> {
 
 async function searchStock(page: Page, query: string): Promise<void> {
   await pressButton(page, 'Search');
-  await getField(page, 'Search').fill(query);
+  await fillField(page, 'Search', query);
 }
 
 export const START_SCENARIOS: Scenarios = {
@@ -90,13 +90,13 @@ export const STOCK_SCENARIOS: Scenarios = {
   'used-some': {
     async interact(page) {
       await pressButton(page, 'Mark Water 2 L as used');
-      await getField(page, 'Quantity used').fill('12');
+      await fillField(page, 'Quantity used', '12');
     },
   },
   'used-invalid': {
     async interact(page, t) {
       await openUsedSheet(page, t);
-      await getField(page, 'Quantity used').fill('40');
+      await fillField(page, 'Quantity used', '40');
     },
   },
 };

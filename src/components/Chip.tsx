@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { type DimensionValue, StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { radius, size, spacing, useColors } from '@/shared/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -14,7 +14,7 @@ interface ChipProps {
   accessibilityLabel?: string;
   isSelected?: boolean;
   /** Makes the chip grow from this width to fill its row. */
-  flexBasis?: DimensionValue;
+  flexBasis?: ViewStyle['flexBasis'];
 }
 
 export function Chip({

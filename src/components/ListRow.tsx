@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '@/shared/text-scale';
 import { size, spacing } from '@/shared/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -31,11 +32,12 @@ export function ListRow({
   onPress,
   children,
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       <Icon icon={icon} />
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, hasLargeText && styles.fullWidth]}>
           <Typography variant={isTitleBold ? 'bodyBold' : 'body'}>{title}</Typography>
           {subtitle && (
             <Typography variant="small" tone="textSecondary">
@@ -88,6 +90,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexBasis: '34%' },
+  fullWidth: { flexBasis: '100%' },
   expandedChevron: { transform: [{ rotate: '90deg' }] },
 });

@@ -1,9 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, spacing, useColors } from '@/shared/theme';
-import { Icon } from './Icon';
 import { ModalSheet } from './ModalSheet';
+import { RadioIcon } from './RadioIcon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -39,7 +38,7 @@ export function OptionSheet<Value extends string | null>({
               }}
               style={[styles.option, isSelected && { backgroundColor: colors.primaryContainer }]}
             >
-              <View style={styles.checkMark}>{isSelected && <Icon icon={Check} size={20} />}</View>
+              <RadioIcon isSelected={isSelected} />
               <Typography variant={isSelected ? 'bodyBold' : 'body'} style={styles.label}>
                 {label}
               </Typography>
@@ -60,11 +59,10 @@ const styles = StyleSheet.create({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
     minHeight: size.control,
     padding: spacing.md,
     borderRadius: radius.control,
   },
-  checkMark: { width: spacing.xl },
   label: { flex: 1 },
 });

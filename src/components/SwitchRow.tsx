@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
-import { size, spacing, useColors } from '@/shared/theme';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { LAYOUT_ANIMATION } from '@/shared/motion';
+import { radius, size, spacing, useColors } from '@/shared/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -14,7 +16,7 @@ interface SwitchRowProps {
   icon?: LucideIcon;
 }
 
-/** The whole row is the control, because the native switch is smaller than a touch target. */
+/** A switch whose touch target is the whole row. */
 export function SwitchRow({ title, subtitle, isOn, onChange, icon }: SwitchRowProps): ReactNode {
   const colors = useColors();
   return (
@@ -33,12 +35,16 @@ export function SwitchRow({ title, subtitle, isOn, onChange, icon }: SwitchRowPr
           {subtitle}
         </Typography>
       </View>
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={isOn}
-          trackColor={{ true: colors.primary, false: colors.controlBorder }}
-          thumbColor={colors.switchThumb}
-          ios_backgroundColor={colors.controlBorder}
+      <View
+        style={[
+          styles.track,
+          isOn && styles.trackOn,
+          { backgroundColor: isOn ? colors.primary : colors.controlBorder },
+        ]}
+      >
+        <Animated.View
+          layout={LAYOUT_ANIMATION}
+          style={[styles.thumb, { backgroundColor: colors.onPrimary }]}
         />
       </View>
     </Touchable>
@@ -55,5 +61,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
   },
   text: { flex: 1 },
-  indicator: { pointerEvents: 'none' },
+  track: { width: size.control, padding: 3, borderRadius: radius.full },
+  trackOn: { alignItems: 'flex-end' },
+  thumb: { width: 26, height: 26, borderRadius: radius.full },
 });

@@ -16,7 +16,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactNode {
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
-  const restingOpacity = pressableProps.disabled ? 0.45 : 1;
+  const restingOpacity = pressableProps.disabled && !pressableProps['aria-busy'] ? 0.45 : 1;
   return (
     <AnimatedPressable
       {...pressableProps}

@@ -55,7 +55,10 @@ export function createItemFormSchema(dateOrder: DateOrder): z.ZodType<ItemFields
     unit: fields.unit,
     lots: z
       .array(lotSchema)
-      .refine((lots) => sumQuantities(lots) <= MAX_QUANTITY, 'totalTooLarge')
+      .refine((lots) => sumQuantities(lots) <= MAX_QUANTITY, {
+        error: 'totalTooLarge',
+        path: [0, 'quantity'],
+      })
       .transform(normalizeLots),
     location: z.string().transform(collapseWhitespace).pipe(fields.location),
     note: z.string().trim().pipe(fields.note),

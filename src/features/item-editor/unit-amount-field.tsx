@@ -39,6 +39,7 @@ export function UnitAmountField({ category }: { category: SupplyCategory }): Rea
         })}
         value={value}
         error={error}
+        placeholder={t(`editor.unitAmountPlaceholder.${category}`)}
         inputMode="decimal"
         selectTextOnFocus
         onChangeText={onChange}

@@ -59,7 +59,8 @@ export function PaywallScreen(): ReactNode {
         message={usageText}
         isCompact
       />
-      {state.failure && !isStacked ? <PaywallBanner failure={state.failure} /> : <BenefitList />}
+      {/* A failure takes the space of the benefits, so that it shows without scrolling. */}
+      {!(state.kind === 'offer' && state.failure) && <BenefitList />}
       {state.kind === 'loading' && <PlanPlaceholders />}
       {state.kind === 'offer' && (
         <PlanOptions
@@ -69,7 +70,7 @@ export function PaywallScreen(): ReactNode {
           onSelect={paywall.selectPlan}
         />
       )}
-      {state.failure && isStacked && <PaywallBanner failure={state.failure} />}
+      {state.failure && <PaywallBanner failure={state.failure} />}
       {isStacked && controls}
     </ScreenLayout>
   );

@@ -1,13 +1,12 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/Icon';
+import { RadioIcon } from '@/components/RadioIcon';
 import { Touchable } from '@/components/Touchable';
 import { Typography } from '@/components/Typography';
 import type { Plan } from '@/domain/entitlement';
 import type { Offer } from '@/services/billing';
+import { useIsStacked } from '@/shared/text-scale';
 import { radius, spacing, useColors } from '@/shared/theme';
 import { computeSavingPercent } from './paywall-state';
 
@@ -28,6 +27,7 @@ export function PlanOptions({
 }: PlanOptionsProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const isStacked = useIsStacked();
   const savingPercent = computeSavingPercent(offers);
   const sortedOffers = PLAN_ORDER.flatMap((plan) => offers.filter((offer) => offer.plan === plan));
 
@@ -47,12 +47,8 @@ export function PlanOptions({
             : { backgroundColor: colors.surface, borderColor: colors.border },
         ]}
       >
-        <Icon
-          icon={isSelected ? CircleCheck : Circle}
-          tone={isSelected ? 'primary' : 'textSecondary'}
-          size={24}
-        />
-        <View style={styles.text}>
+        <RadioIcon isSelected={isSelected} />
+        <View style={[styles.text, isStacked && styles.stacked]}>
           <View>
             <Typography variant="bodyBold">{t(`premium.plans.${plan}`)}</Typography>
             <Typography variant="small" tone="textSecondary">
@@ -78,7 +74,6 @@ export function PlanPlaceholders(): ReactNode {
       key={plan}
       style={[styles.option, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
-      <Icon icon={Circle} tone="border" size={24} />
       <View style={styles.text}>
         <View style={barStyle} />
         <View style={barStyle} />
@@ -106,5 +101,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
   placeholderBar: { width: '32%', height: spacing.lg, borderRadius: radius.full },
 });

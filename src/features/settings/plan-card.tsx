@@ -39,7 +39,7 @@ export function PlanCard(): ReactNode {
           <View style={styles.usage}>
             <ProgressBar
               percent={Math.min(100, (itemCount * 100) / FREE_ITEM_LIMIT)}
-              tone={canAddItems(entitlement, itemCount, 1) ? 'primary' : 'statusExpiring'}
+              tone={canAddItems(entitlement, itemCount, 1) ? 'primary' : 'statusExpiringBadge'}
               accessibilityLabel={usageText}
             />
           </View>

@@ -11,7 +11,7 @@ import type { Localization } from '@/shared/i18n/localization';
 import { describeMeter } from '@/shared/i18n/meter-text';
 import { PRINT_STYLES } from './print-styles';
 
-// The numbers of lots that fit on one page in each layout. Beyond them the type is dense.
+// The numbers of lots that fit on one page in each layout. More lots get three columns.
 const MAX_SINGLE_COLUMN_LOTS = 28;
 const MAX_TWO_COLUMN_LOTS = 64;
 
@@ -31,6 +31,7 @@ export function buildPrintPage(input: PrintInput): string {
     t('common.items', { count: items.length }),
     household.configured && t('common.people', { count: household.members }),
     t('print.printedOn', { date: formatters.formatDate(today) }),
+    `<span class="expired">${t('print.expiredLegend')}</span>`,
   );
 
   return `<!doctype html>
@@ -49,7 +50,7 @@ export function buildPrintPage(input: PrintInput): string {
 function getLayoutClass(items: readonly Item[]): string {
   const lotCount = items.reduce((count, item) => count + item.lots.length, 0);
   if (lotCount <= MAX_SINGLE_COLUMN_LOTS) return '';
-  return lotCount <= MAX_TWO_COLUMN_LOTS ? 'two-columns' : 'two-columns dense';
+  return lotCount <= MAX_TWO_COLUMN_LOTS ? 'two-columns' : 'three-columns';
 }
 
 /** Without a household there is no target, so only the amount held is shown. */
@@ -68,23 +69,20 @@ function renderGroup({ location, items }: LocationGroup, input: PrintInput): str
   return `<section><h2>${title}</h2>${items.map((item) => renderItem(item, input)).join('')}</section>`;
 }
 
-function renderItem(item: Item, input: PrintInput): string {
+function renderItem({ name, note, unit, lots }: Item, input: PrintInput): string {
   const { formatQuantity } = input.localization.formatters;
-  const label = `${escapeHtml(item.name)} <i class="secondary">${escapeHtml(item.note)}</i>`;
-  const lots = item.lots.map(
-    (lot, index) => `<div class="lot"><span class="name">${index === 0 ? label : ''}</span>
-<span>${formatQuantity(lot.quantity, item.unit)}</span>${renderExpiry(lot, input)}</div>`,
+  const lotCells = lots.map(
+    (lot) => `<span>${formatQuantity(lot.quantity, unit)}</span>${renderExpiry(lot, input)}`,
   );
-  return `<div class="item">${lots.join('')}</div>`;
+  return `<div class="item"><div class="name">${escapeHtml(name)}
+<i class="secondary">${escapeHtml(note)}</i></div><div class="lots">${lotCells.join('')}</div></div>`;
 }
 
 function renderExpiry(
   { quantity, expiry }: Lot,
   { today, localization: { t, formatters } }: PrintInput,
 ): string {
-  if (quantity === 0) return `<span class="date secondary">${t('expiry.usedUp')}</span>`;
-  const date = formatters.formatExpiry(expiry);
-  return isExpired(expiry, today)
-    ? `<span class="date expired">${t('restock.reasons.expired')} ${date}</span>`
-    : `<span class="date">${date}</span>`;
+  if (quantity === 0) return `<span class="secondary">${t('expiry.usedUp')}</span>`;
+  const className = isExpired(expiry, today) ? 'expired' : '';
+  return `<span class="${className}">${formatters.formatExpiry(expiry)}</span>`;
 }

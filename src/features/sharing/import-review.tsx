@@ -11,7 +11,7 @@ import { canAddItems, FREE_ITEM_LIMIT } from '@/domain/entitlement';
 import { buildMergePlan, countSelectedRows } from '@/domain/merge-plan';
 import type { SharePayload } from '@/domain/share-payload';
 import { useActions, useAppState } from '@/store/store-context';
-import { type ImportCounts, ImportDone } from './import-done';
+import { type ImportCounts, ImportDone, NothingToChange } from './import-outcomes';
 import { MergeList } from './merge-list';
 
 interface ImportReviewProps {
@@ -36,7 +36,7 @@ export function ImportReview({ payload, onCancel }: ImportReviewProps): ReactNod
   const addedCount = countSelectedRows(selection, 'new');
   const updatedCount = countSelectedRows(selection, 'changed');
   const newCount = mergePlan.rows.filter((row) => row.kind === 'new').length;
-  const hasChanges = mergePlan.rows.some((row) => row.kind !== 'unchanged');
+  const summary = t('import.summary', { newCount, matchedCount: mergePlan.rows.length - newCount });
 
   function confirmImport(): void {
     const result = actions.importItems(selection);
@@ -50,6 +50,11 @@ export function ImportReview({ payload, onCancel }: ImportReviewProps): ReactNod
   // After Undo the plan has selected changes again, which brings the preview back.
   if (importedCounts && addedCount + updatedCount === 0)
     return <ImportDone counts={importedCounts} />;
+
+  if (mergePlan.rows.every((row) => row.kind === 'unchanged')) {
+    // Applying the plan changes no value, but items that matched by key take the incoming ids.
+    return <NothingToChange summary={summary} onConfirm={() => actions.importItems(selection)} />;
+  }
 
   return (
     <ScreenLayout
@@ -67,11 +72,7 @@ export function ImportReview({ payload, onCancel }: ImportReviewProps): ReactNod
         excludedIds={excludedIds}
         onChangeExcludedIds={setExcludedIds}
       >
-        <MascotCard
-          mood="happy"
-          title={t('import.summary', { newCount, matchedCount: mergePlan.rows.length - newCount })}
-          message={t(hasChanges ? 'import.nothingDeleted' : 'import.nothingToChange')}
-        />
+        <MascotCard mood="happy" title={summary} message={t('import.nothingDeleted')} />
         {!canAddItems(entitlement, stockpile.items.length, addedCount) && (
           <Banner
             tone="warning"

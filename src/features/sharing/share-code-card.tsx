@@ -18,7 +18,8 @@ interface ShareCodeCardProps {
 export function ShareCodeCard({ shareCode, itemCount }: ShareCodeCardProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const previewText = `${shareCode.slice(0, PREVIEW_LENGTH)}…`;
+  // A non-breaking hyphen lets the preview fill each line.
+  const previewText = `${shareCode.slice(0, PREVIEW_LENGTH).replace(/-/g, '\u2011')}…`;
   return (
     <>
       <Card layout="padded">

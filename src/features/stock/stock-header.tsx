@@ -12,7 +12,7 @@ import type { Item } from '@/domain/item';
 import { groupItemsByLocation } from '@/domain/locations';
 import type { StockFilter } from '@/domain/stock-list';
 import { MAX_DENSE_TEXT_SCALE } from '@/shared/text-scale';
-import { contentColumn, size } from '@/shared/theme';
+import { contentColumn, spacing } from '@/shared/theme';
 
 interface StockHeaderProps {
   items: Item[];
@@ -97,5 +97,5 @@ export function StockHeader({
 }
 
 const styles = StyleSheet.create({
-  search: { ...contentColumn, minHeight: size.header, justifyContent: 'center' },
+  search: { ...contentColumn, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

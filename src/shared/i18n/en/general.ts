@@ -70,7 +70,7 @@ export const general = {
     roll_other: 'rolls',
   },
   amounts: {
-    water: '{{count, number}} L',
+    water: '{{count, number}}\u00a0L',
     staple_one: '{{count, number}} meal',
     staple_other: '{{count, number}} meals',
     toilet_one: '{{count, number}} use',

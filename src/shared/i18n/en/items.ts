@@ -92,6 +92,7 @@ export const items = {
       staple: 'Meals per {{unit}}',
       toilet: 'Uses per {{unit}}',
     },
+    unitAmountPlaceholder: { water: 'Like 2 or 0.5', staple: 'Usually 1', toilet: 'Usually 1' },
     coverage: '{{days}} for {{people}}',
     firstLot: 'Use first',
     laterLot: 'Use later',

@@ -9,7 +9,7 @@ export const planning = {
     boughtItem: 'Bought {{name}}',
     dismiss: 'Dismiss',
     emptyTitle: 'Nothing to buy',
-    emptyMessage: 'Whatever you use, or whatever expires, shows up here.',
+    emptyMessage: 'Used and expired items show up here.',
     shareList: 'Share shopping list',
     listTitle: 'Shopping list for our emergency stock',
     shortfall: {
@@ -87,6 +87,7 @@ export const planning = {
   },
   print: {
     title: 'Our emergency stock',
+    expiredLegend: 'Underlined: expired',
     printedOn: 'Printed {{date}}',
     empty: 'Add an item first, then print your list.',
     failed: "Couldn't print your list. Please try again.",

@@ -35,7 +35,7 @@ export const premium = {
   notices: {
     network: {
       title: 'Connect to purchase',
-      message: "We can't reach the store. Your plan stays as it is.",
+      message: "We can't reach the store right now. Your plan and your items stay as they are.",
     },
     storeUnavailable: {
       title: "The store isn't available",

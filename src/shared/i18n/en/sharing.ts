@@ -14,9 +14,9 @@ export const sharing = {
     longMessage: 'They may cut the code short. Send it as a file or by e-mail.',
     tooLargeTitle: 'This list is too big to share',
     tooLargeMessage:
-      'A code holds up to 60,000 characters. Shorten long notes, or delete items that you no longer keep.',
+      'A code holds up to 60,000 characters. Shorten long notes, or delete used-up items.',
     emptyTitle: 'Nothing to share yet',
-    emptyMessage: 'Add your first item, then send your list to your family.',
+    emptyMessage: 'Add your first item, then share your list.',
     failed: "Couldn't share that. Please try again.",
   },
   import: {
@@ -30,7 +30,7 @@ export const sharing = {
     submit: 'Import',
     unreadable: "This code can't be read",
     causes: {
-      notFound: 'No code was found. A share code starts with STK1:',
+      notFound: 'No code was found. Copy the whole message, including the part with STK1.',
       corrupt: 'It was cut short or changed on the way. Ask for it again, as a file or by e-mail.',
       unsupportedVersion: 'It was made by a newer version. Update Nutshelf, then try again.',
       tooLarge: "It's too large to be a share code.",
@@ -40,7 +40,7 @@ export const sharing = {
     fileFailed: "The file didn't open. Save it to your phone, then try again.",
     summary: '{{newCount, number}} new, {{matchedCount, number}} matched',
     nothingDeleted: 'Nothing on your list is deleted.',
-    nothingToChange: 'Nothing to change. Your list is up to date.',
+    nothingToChange: 'Nothing to change',
     newSection: 'New',
     changedSection: 'Newer in this code',
     unchanged_one: '{{count, number}} item stays as it is',

@@ -118,7 +118,7 @@ export const general = {
     },
     recovery: {
       title: '予備のコピーがあります',
-      message: '保存したリストが見つからないか読み込めません。このコピーから再開できます。',
+      message: '保存したリストを読み込めません。\nこのコピーから再開できます。',
       copyDate: '{{date}}のコピー',
       restore: 'このコピーを復元する',
     },

@@ -86,6 +86,7 @@ export const items = {
       staple: '1{{unit}}あたりの食数',
       toilet: '1{{unit}}あたりの回数',
     },
+    unitAmountPlaceholder: { water: '例：2 や 0.5', staple: '通常は 1', toilet: '通常は 1' },
     coverage: '{{people}}で{{days}}',
     firstLot: '先に使う分',
     laterLot: 'あとで使う分',

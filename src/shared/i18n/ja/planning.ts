@@ -79,6 +79,7 @@ export const planning = {
   },
   print: {
     title: 'わが家の防災備蓄',
+    expiredLegend: '下線は期限切れ',
     printedOn: '{{date}} 印刷',
     empty: '備蓄を登録すると印刷できます。',
     failed: '印刷できませんでした。もう一度お試しください。',

@@ -23,7 +23,7 @@ export const sharing = {
   import: {
     title: '取り込み',
     headline: '家族からコードが届いたら',
-    message: 'メッセージごと貼り付けてください。変更は事前に確認できます。',
+    message: 'メッセージごと貼り付けてください。\n変更は事前に確認できます。',
     field: '共有コード',
     placeholder: 'STK1:…',
     paste: '貼り付け',
@@ -42,7 +42,7 @@ export const sharing = {
     fileFailed: 'ファイルを開けませんでした。端末に保存してからお試しください。',
     summary: '新規{{newCount, number}}件、一致{{matchedCount, number}}件',
     nothingDeleted: '今ある品目は削除されません。',
-    nothingToChange: '変更はありません。リストは最新です。',
+    nothingToChange: '変更はありません',
     newSection: '新規',
     changedSection: 'コードの方が新しい品目',
     unchanged_other: '{{count, number}}品目は変更なし',

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { StackHeader } from '@/components/StackHeader';
+import { useCloseScreen } from '@/shared/use-close-screen';
 
 export type ImportCounts = Record<'addedCount' | 'updatedCount', number>;
 
@@ -29,6 +30,30 @@ export function ImportDone({ counts }: { counts: ImportCounts }): ReactNode {
           onPress={() => router.replace('/share')}
         />
       </EmptyState>
+    </ScreenLayout>
+  );
+}
+
+interface NothingToChangeProps {
+  summary: string;
+  onConfirm: () => void;
+}
+
+export function NothingToChange({ summary, onConfirm }: NothingToChangeProps): ReactNode {
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+
+  function finishImport(): void {
+    onConfirm();
+    closeScreen();
+  }
+
+  return (
+    <ScreenLayout
+      header={<StackHeader title={t('import.title')} />}
+      footer={<Button label={t('common.done')} onPress={finishImport} />}
+    >
+      <EmptyState scene="success" title={t('import.nothingToChange')} message={summary} />
     </ScreenLayout>
   );
 }
