@@ -4,7 +4,7 @@ import { type FakeSettingsStore, getFakeNow } from './fake-settings';
 import { createFakeBilling } from './fakeBilling';
 import { simulateFault } from './fault-modes';
 
-type BaseServices = Omit<Services, 'billing' | 'getNow' | 'subscribeToConnectivity'>;
+export type BaseServices = Omit<Services, 'billing' | 'getNow' | 'subscribeToConnectivity'>;
 
 /** Puts the clock, billing, connectivity and storage faults of `base` under `settings`. */
 export function applyFakeSettings(
