@@ -29,7 +29,7 @@ export function OptionSheet<Value extends string | null>({
           const isSelected = value === selectedValue;
           return (
             <Touchable
-              key={value ?? ''}
+              key={JSON.stringify(value)}
               role="radio"
               aria-checked={isSelected}
               onPress={() => {

@@ -20,7 +20,7 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
   return (
     <AnimatedPressable
       {...pressableProps}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={[

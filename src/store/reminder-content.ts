@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { DatedLot, PlannedReminder } from '@/domain/reminder-plan';
 import type { Localization } from '@/shared/i18n/localization';
 
@@ -11,7 +12,29 @@ interface ReminderContent {
   itemId?: string;
 }
 
-export function buildReminderContent(
+export type ReminderContentProvider = (
+  reminder: PlannedReminder,
+  localization: Localization,
+) => ReminderContent;
+
+/** Memoizes by reminder id: translating a whole plan takes longer than the rest of an edit. */
+export function createReminderContentProvider(): ReminderContentProvider {
+  const cache = new Map<string, { inputs: unknown[]; content: ReminderContent }>();
+
+  return (reminder, localization) => {
+    // Items are immutable, and with the date in the id they determine the lots.
+    const items = [...reminder.dueLots, ...reminder.upcomingLots].map((lot) => lot.item);
+    const inputs = [localization, reminder.isLastBeforeTruncation, ...items];
+    const cacheEntry = cache.get(reminder.id);
+    if (cacheEntry && shallow(cacheEntry.inputs, inputs)) return cacheEntry.content;
+
+    const content = buildReminderContent(reminder, localization);
+    cache.set(reminder.id, { inputs, content });
+    return content;
+  };
+}
+
+function buildReminderContent(
   reminder: PlannedReminder,
   localization: Localization,
 ): ReminderContent {

@@ -11,7 +11,7 @@ import type { Services, Unsubscribe } from '@/services/services';
 import { applyTimeout } from '@/shared/timeout';
 import type { AppState, AppStore } from './app-store';
 import { createTaskRunner, DEVICE_CALL_TIMEOUT_MS } from './background-task';
-import { buildReminderContent } from './reminder-content';
+import { createReminderContentProvider, type ReminderContentProvider } from './reminder-content';
 
 export function buildDeviceReminderPlan(
   { stockpile, isStockCheckEnabled }: StoredState,
@@ -25,7 +25,10 @@ export function buildDeviceReminderPlan(
 
 /** Keeps `permission` and the device's pending notifications in step with the state. */
 export function startReminderSync(store: AppStore, services: Services): Unsubscribe {
-  const requestSync = createTaskRunner(store, 'reminders', () => syncReminders(store, services));
+  const getContent = createReminderContentProvider();
+  const requestSync = createTaskRunner(store, 'reminders', () =>
+    syncReminders(store, services, getContent),
+  );
   return store.subscribe((state, previousState) => {
     if (!shallow(selectSyncInputs(state), selectSyncInputs(previousState))) requestSync();
   });
@@ -37,7 +40,11 @@ function selectSyncInputs({ stored, permission, localization, refreshedAt }: App
   return [stockpile.items, isStockCheckEnabled, isBlocked, localization, refreshedAt];
 }
 
-async function syncReminders(store: AppStore, services: Services): Promise<void> {
+async function syncReminders(
+  store: AppStore,
+  services: Services,
+  getContent: ReminderContentProvider,
+): Promise<void> {
   const { reminders } = services;
   store.setState({
     permission: await applyTimeout(reminders.getPermission(), DEVICE_CALL_TIMEOUT_MS),
@@ -56,7 +63,7 @@ async function syncReminders(store: AppStore, services: Services): Promise<void>
 
   // Android also lists requests whose alarms are gone, so the whole plan is scheduled again.
   const scheduleCalls = plan.map((reminder) => {
-    const { title, body, itemId } = buildReminderContent(reminder, localization);
+    const { title, body, itemId } = getContent(reminder, localization);
     return reminders.schedule(reminder.id, reminder.fireAt, title, body, itemId);
   });
   const results = await applyTimeout(Promise.allSettled(scheduleCalls), DEVICE_CALL_TIMEOUT_MS);
