@@ -20,6 +20,13 @@ export function createRandomSource(seed: number): RandomSource {
   };
 }
 
+export function pickRandomValue<Value>(
+  getRandomInteger: RandomSource,
+  values: readonly Value[],
+): Value {
+  return values[getRandomInteger(values.length)] as Value;
+}
+
 export function createRandomId(getRandomInteger: RandomSource): string {
   return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
     getRandomInteger(16).toString(16),
@@ -31,8 +38,7 @@ export function createRandomItem(
   today: CalendarDate,
   { t, language }: Localization,
 ): ItemFields {
-  const pickValue = <Value>(values: Value[]): Value =>
-    values[getRandomInteger(values.length)] as Value;
+  const pickValue = <Value>(values: Value[]): Value => pickRandomValue(getRandomInteger, values);
   const { kitchen, closet, bag, note } = SAMPLE_TEXTS[language];
   const product = getProductFields(pickValue(PRESET_IDS), t);
   const lots = Array.from({ length: pickValue([1, 1, 1, 1, 1, 1, 2, 3]) }, () => ({
