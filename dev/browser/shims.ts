@@ -5,6 +5,8 @@ interface ForwardRefComponent {
   render: (props: TextProps, ref: unknown) => ReactNode;
 }
 
+const MAX_CLICK_DISTANCE_PX = 10;
+
 let fontScale = 1;
 let isInstalled = false;
 
@@ -21,6 +23,8 @@ export function installBrowserShims(nextFontScale: number): void {
   Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
   addFontScaling(Text as unknown as ForwardRefComponent);
   addFontScaling(TextInput as unknown as ForwardRefComponent);
+
+  cancelClicksAfterDrags();
 
   // A phone draws neither a focus outline on inputs nor permanent scroll bars.
   const textContent = 'input, textarea { outline: none; } * { scrollbar-width: none; }';
@@ -40,4 +44,19 @@ function addFontScaling(component: ForwardRefComponent): void {
     };
     return render({ ...props, style: [props.style, scaledStyle] }, ref);
   };
+}
+
+/** On a phone, a swipe cancels the press under it. With a mouse, the browser still clicks. */
+function cancelClicksAfterDrags(): void {
+  let pressX = 0;
+  document.addEventListener('pointerdown', (event) => (pressX = event.clientX), true);
+  document.addEventListener(
+    'click',
+    (event) => {
+      const isPointerClick = event.detail > 0;
+      if (isPointerClick && Math.abs(event.clientX - pressX) > MAX_CLICK_DISTANCE_PX)
+        event.stopPropagation();
+    },
+    true,
+  );
 }

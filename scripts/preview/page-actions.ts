@@ -1,5 +1,7 @@
 import type { Locator, Page } from 'playwright-core';
 
+export const ANIMATION_DELAY_MS = 1000;
+
 const SWIPE_STEP_COUNT = 12;
 
 /** Of several controls with one name, the last is on top: dialogs and sheets render last. */

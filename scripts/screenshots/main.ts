@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import { pressButton } from '../preview/page-actions';
+import { ANIMATION_DELAY_MS, pressButton } from '../preview/page-actions';
 import {
   createDeviceLocalization,
   createPreviewPage,
@@ -15,7 +15,6 @@ import { SHARING_SCENARIOS } from './sharing-scenarios';
 import { START_SCENARIOS, STOCK_SCENARIOS } from './stock-scenarios';
 
 const OUTPUT_DIRECTORY = 'output/screenshots';
-const ANIMATION_DELAY_MS = 1000;
 const HIDDEN_MENU_STYLE = '[aria-label="Developer menu"] { display: none !important; }';
 
 const SCENARIOS = {

@@ -24,13 +24,6 @@ export function DatePickerButton({ initialDate, onPickDate }: DatePickerButtonPr
   const [selectedDate, setSelectedDate] = useState<Date | null>(null);
   const dateRange = { minimumDate: parseISO(MIN_EXPIRY), maximumDate: parseISO(MAX_EXPIRY) };
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    const value = parseISO(initialDate);
-    if (datePicker.kind === 'inline') setSelectedDate(value);
-    else datePicker.openDialog({ ...dateRange, value, onSelectDate: confirmDate });
-  }
-
   function closeDialog(): void {
     setSelectedDate(null);
   }
@@ -38,6 +31,13 @@ export function DatePickerButton({ initialDate, onPickDate }: DatePickerButtonPr
   function confirmDate(date: Date): void {
     onPickDate(toCalendarDate(date));
     closeDialog();
+  }
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    const value = parseISO(initialDate);
+    if (datePicker.kind === 'inline') setSelectedDate(value);
+    else datePicker.openDialog({ ...dateRange, value, onSelectDate: confirmDate });
   }
 
   return (

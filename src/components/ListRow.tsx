@@ -39,7 +39,7 @@ export function ListRow({
       <View style={styles.content}>
         <View style={[styles.text, hasLargeText && styles.fullWidth]}>
           <Typography variant={isTitleBold ? 'bodyBold' : 'body'}>{title}</Typography>
-          {subtitle && (
+          {Boolean(subtitle) && (
             <Typography variant="small" tone="textSecondary">
               {subtitle}
             </Typography>

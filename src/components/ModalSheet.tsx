@@ -99,7 +99,7 @@ export function ModalSheet({
               <Typography role="heading" variant="heading" isDense>
                 {title}
               </Typography>
-              {subtitle && (
+              {Boolean(subtitle) && (
                 <Typography variant="small" tone="textSecondary" isDense>
                   {subtitle}
                 </Typography>

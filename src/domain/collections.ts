@@ -12,3 +12,18 @@ export function groupByKey<Value, Key>(
   }
   return groups;
 }
+
+/** Caches the result of `compute` for as long as its input exists. Inputs must be immutable. */
+export function memoizeByIdentity<Input extends object, Result>(
+  compute: (input: Input) => Result,
+): (input: Input) => Result {
+  const cache = new WeakMap<Input, Result>();
+  return (input) => {
+    let result = cache.get(input);
+    if (result === undefined) {
+      result = compute(input);
+      cache.set(input, result);
+    }
+    return result;
+  };
+}

@@ -12,7 +12,7 @@ import {
 export const MIN_EXPIRY = '2000-01-01';
 export const MAX_EXPIRY = '2099-12-31';
 
-export type ExpiryErrorCode = CandidateErrorCode | 'empty' | 'invalidDate' | 'yearOutOfRange';
+type ExpiryErrorCode = CandidateErrorCode | 'empty' | 'invalidDate' | 'yearOutOfRange';
 
 type ExpiryInputResult =
   { ok: true; expiry: CalendarDate } | { ok: false; errorCode: ExpiryErrorCode };

@@ -1,5 +1,5 @@
 import { addCalendarDays, type CalendarDate } from './calendar-date';
-import { groupByKey } from './collections';
+import { groupByKey, memoizeByIdentity } from './collections';
 import type { Category, Item } from './item';
 import { compareExpiries, type Expiry, getEarliestExpiry, isExpired, sumQuantities } from './lots';
 import {
@@ -26,8 +26,9 @@ export interface StockSection {
 
 export const EMPTY_STOCK_FILTER: StockFilter = { category: null, location: null, query: '' };
 
-// Items are immutable, so an entry is valid for the lifetime of its key.
-const searchTextCache = new WeakMap<Item, string>();
+const getSearchText = memoizeByIdentity((item: Item) =>
+  buildSearchText(item.name, item.note, item.location),
+);
 
 export function isUsedUp(item: Item): boolean {
   return sumQuantities(item.lots) === 0;
@@ -75,13 +76,4 @@ function compareByNameAndId(left: Item, right: Item): number {
     compareStrings(left.name.toLowerCase(), right.name.toLowerCase()) ||
     compareStrings(left.id, right.id)
   );
-}
-
-function getSearchText(item: Item): string {
-  let searchText = searchTextCache.get(item);
-  if (searchText === undefined) {
-    searchText = buildSearchText(item.name, item.note, item.location);
-    searchTextCache.set(item, searchText);
-  }
-  return searchText;
 }

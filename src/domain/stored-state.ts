@@ -7,9 +7,6 @@ import { parseVersionedJson, type VersionedJsonResult } from './versioned-json';
 
 const FORMAT_VERSION = 1;
 
-// Android's AsyncStorage writes a value above about 2 MB and then cannot read it back.
-const MAX_STATE_BYTES = 1_500_000;
-
 const storedStateSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   deviceId: idSchema,
@@ -45,8 +42,4 @@ export function parseStoredState(text: string): VersionedJsonResult<StoredState>
 
 export function parseRecoveryCopy(text: string): VersionedJsonResult<RecoveryCopy> {
   return parseVersionedJson(text, recoveryCopySchema, z.object({ state: newerStateSchema }));
-}
-
-export function exceedsStorageLimit(serializedState: string): boolean {
-  return new TextEncoder().encode(serializedState).length > MAX_STATE_BYTES;
 }

@@ -6,7 +6,7 @@ export type Unsubscribe = () => void;
 
 export type LifecycleEvent = 'foreground' | 'background';
 
-export interface KeyValueStorage {
+interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
 }
@@ -32,12 +32,12 @@ export interface Sharing {
   printHtml: (html: string) => Promise<void>;
 }
 
-export interface Clipboard {
+interface Clipboard {
   readText: () => Promise<string>;
   writeText: (text: string) => Promise<unknown>;
 }
 
-export interface ScreenReader {
+interface ScreenReader {
   isEnabled: () => Promise<boolean>;
   announceMessage: (message: string) => void;
 }

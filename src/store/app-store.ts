@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type CalendarDate, toCalendarDate } from '@/domain/calendar-date';
+import { MAX_STATE_BYTES, serializeState } from '@/domain/state-serialization';
 import type { ChangeContext, Stockpile } from '@/domain/stockpile';
-import { exceedsStorageLimit, type StoredState } from '@/domain/stored-state';
+import type { StoredState } from '@/domain/stored-state';
 import type { ReminderPermission } from '@/services/reminders';
 import type { Services } from '@/services/services';
 import type { Localization } from '@/shared/i18n/localization';
@@ -47,7 +48,7 @@ export function createAppStore(
 ): AppStore {
   return createStore<AppState>(() => ({
     stored,
-    serializedState: JSON.stringify(stored),
+    serializedState: serializeState(stored).text,
     revision: 0,
     savedRevision: 0,
     refreshedAt: now,
@@ -63,10 +64,10 @@ export function createAppStore(
 export function commitChanges(store: AppStore, changes: Partial<StoredState>): boolean {
   const state = store.getState();
   const stored = { ...state.stored, ...changes };
-  const serializedState = JSON.stringify(stored);
+  const { text: serializedState, byteCount } = serializeState(stored);
   if (serializedState === state.serializedState) return true;
 
-  if (exceedsStorageLimit(serializedState)) {
+  if (byteCount > MAX_STATE_BYTES) {
     showNotice(store, state.localization.t('notices.storageFull'));
     return false;
   }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import {
+  ANIMATION_DELAY_MS,
   dragLeft,
   fillField,
   getButton,
@@ -40,8 +41,11 @@ function testPage(title, setup, runSteps) {
 }
 
 async function swipeRow(page, itemName) {
+  await page.waitForTimeout(ANIMATION_DELAY_MS);
   const liftFinger = await dragLeft(getButton(page, new RegExp(`^${itemName},`)), 140);
   await liftFinger();
+  // Chromium discards a tap that arrives during the fling of a swipe.
+  await page.waitForTimeout(ANIMATION_DELAY_MS);
 }
 
 testPage(

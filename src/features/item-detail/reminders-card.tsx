@@ -55,12 +55,10 @@ export function RemindersCard({ item }: { item: Item }): ReactNode {
             key={`${kind}-${date}`}
             icon={kind === 'warning' ? Bell : BellRing}
             title={t(`detail.reminderKinds.${kind}`)}
-            subtitle={
-              joinFacts(
-                item.lots.length > 1 && formatQuantity(lot.quantity, item.unit),
-                status !== 'scheduled' && t(`detail.reminderStatuses.${status}`),
-              ) || undefined
-            }
+            subtitle={joinFacts(
+              item.lots.length > 1 && formatQuantity(lot.quantity, item.unit),
+              status !== 'scheduled' && t(`detail.reminderStatuses.${status}`),
+            )}
             value={t('detail.reminderTime', { date: formatDate(date) })}
           />
         ))}

@@ -61,7 +61,7 @@ export function BoughtSheet({ item, entry, onClose }: BoughtSheetProps): ReactNo
   return (
     <ModalSheet
       title={t('restock.boughtItem', { name: item.name })}
-      subtitle={subtitle || undefined}
+      subtitle={subtitle}
       category={item.category}
       onClose={onClose}
     >
