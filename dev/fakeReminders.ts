@@ -27,14 +27,16 @@ export function createFakeReminders(settings: FakeSettingsStore): FakeReminders 
     tapReminder,
 
     async requestPermission() {
-      if ((await getPermission()).canAskAgain)
+      if ((await getPermission()).canAskAgain) {
         settings.setState({ permission: settings.getState().permissionAnswer });
+      }
       return getPermission();
     },
 
     async schedule(id, fireAt, title, body, itemId) {
-      if (fireAt <= getFakeNow(settings))
+      if (fireAt <= getFakeNow(settings)) {
         throw new RangeError(`date must be in the future, received ${fireAt.toISOString()}`);
+      }
       if (!(await getPermission()).isGranted) return undefined;
       pendingReminders.set(id, { id, fireAt, title, body, itemId });
       return id;

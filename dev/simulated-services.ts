@@ -40,8 +40,9 @@ export function applyFakeSettings(
         if (
           values.clockOffsetMs !== previous.clockOffsetMs ||
           values.permission !== previous.permission
-        )
+        ) {
           listener('foreground');
+        }
       });
       return () => {
         unsubscribeFromBase();

@@ -30,8 +30,9 @@ function checkSize(platform: string, { bundle, assets }: PlatformExport): void {
     0,
   );
   console.log(`${platform}: ${(byteCount / 1e6).toFixed(1)} MB with assets`);
-  if (byteCount > MAX_EXPORT_BYTES)
+  if (byteCount > MAX_EXPORT_BYTES) {
     throw new Error(`the ${platform} export has ${byteCount} bytes, above ${MAX_EXPORT_BYTES}`);
+  }
 }
 
 runExpoExport('--source-maps', '--output-dir', OUTPUT_DIRECTORY);

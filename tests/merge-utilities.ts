@@ -2,13 +2,13 @@ import { applyMergePlan, buildMergePlan } from '@/domain/merge-plan';
 import { buildSharePayload } from '@/domain/share-payload';
 import { createContext, NOW, TODAY } from './factories';
 
-export function planMerge(local, incoming) {
+export function buildTestMergePlan(local, incoming) {
   return buildMergePlan(local, buildSharePayload(incoming, NOW), TODAY);
 }
 
 export function mergeStockpiles(local, incoming, excludedIds = []) {
   return applyMergePlan(
-    { mergePlan: planMerge(local, incoming), excludedIds: new Set(excludedIds) },
+    { mergePlan: buildTestMergePlan(local, incoming), excludedIds: new Set(excludedIds) },
     createContext(),
   );
 }

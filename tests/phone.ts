@@ -7,8 +7,9 @@ import { createStoredState, ENGLISH } from './factories';
 /** Creates a phone with `stateOptions` stored. Without any, it is a fresh install. */
 export function createPhone({ settings, ...stateOptions } = {}) {
   const phone = new FakePhone({ permission: 'granted', ...settings }, stateOptions.entitlement);
-  if (Object.keys(stateOptions).length > 0)
+  if (Object.keys(stateOptions).length > 0) {
     phone.storedValues.set(STATE_KEY, JSON.stringify(createStoredState(stateOptions)));
+  }
   return phone;
 }
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { advanceTime } from './render-app';
 
 export function getButton(name) {
@@ -24,7 +25,7 @@ export function selectOption(name) {
 }
 
 export function openTab(name) {
-  return pressControl('tab', new RegExp(`^${name}`));
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', new RegExp(`^${name}($|,)`));
 }
 
 /** Delivers two presses before React renders the result of the first. */

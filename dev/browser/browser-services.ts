@@ -27,7 +27,7 @@ export function createBrowserServices(settings: FakeSettingsStore): Partial<Serv
       announceMessage: (message) => console.info(`Screen reader: ${message}`),
     },
     playSuccessHaptic: () => console.info('Haptic: success'),
-    // Simulates a user who flips the notification switch in the system settings.
+    // Simulates a user who toggles the notification switch in the system settings.
     openSystemSettings() {
       settings.setState(({ permission }) => ({
         permission: permission === 'granted' ? 'denied' : 'granted',

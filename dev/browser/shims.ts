@@ -54,8 +54,9 @@ function cancelClicksAfterDrags(): void {
     'click',
     (event) => {
       const isPointerClick = event.detail > 0;
-      if (isPointerClick && Math.abs(event.clientX - pressX) > MAX_CLICK_DISTANCE_PX)
+      if (isPointerClick && Math.abs(event.clientX - pressX) > MAX_CLICK_DISTANCE_PX) {
         event.stopPropagation();
+      }
     },
     true,
   );

@@ -37,6 +37,13 @@ export function DataControls({
     );
   }
 
+  async function corruptStateAfterCopy(): Promise<void> {
+    const stateText = await AsyncStorage.getItem(STATE_KEY);
+    const savedAt = services.getNow().toISOString();
+    await services.recoveryFile.writeText(`{"savedAt":"${savedAt}","state":${stateText}}`);
+    await restartWithState('{"formatVersion":1,');
+  }
+
   async function resetInstall(): Promise<void> {
     await AsyncStorage.multiRemove([STATE_KEY, FAKE_SETTINGS_KEY]);
     await services.recoveryFile.writeText('').catch(console.warn);
@@ -55,7 +62,7 @@ export function DataControls({
             />
           ))}
           <Chip label="Fresh install" onPress={resetInstall} />
-          <Chip label="Corrupt" onPress={() => restartWithState('{"formatVersion":1,')} />
+          <Chip label="Corrupt" onPress={corruptStateAfterCopy} />
           <Chip label="Newer format" onPress={() => restartWithState('{"formatVersion":99}')} />
         </ButtonRow>
       </FormField>

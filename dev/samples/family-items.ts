@@ -24,7 +24,7 @@ export function getProductFields(
   t: TFunction,
 ): Pick<ItemFields, 'name' | 'category' | 'unit' | 'unitAmount'> {
   const { category, unit, unitAmount } = PRESETS[presetId];
-  return { name: t(`presets.${presetId}`), category, unit, unitAmount };
+  return { name: t(`presets.${presetId}.name`), category, unit, unitAmount };
 }
 
 /** Twelve items that cover every urgency, several lots and "No expiry". */

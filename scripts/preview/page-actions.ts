@@ -13,6 +13,12 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return getButton(page, name).click();
 }
 
+/** Waits for the sheet, because a click on a control that is still off screen scrolls the page. */
+export async function openSheet(page: Page, buttonName: string): Promise<void> {
+  await pressButton(page, buttonName);
+  await page.waitForTimeout(ANIMATION_DELAY_MS);
+}
+
 export function selectOption(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('radio', { name, exact: true }).click();
 }

@@ -30,6 +30,7 @@ const SCENARIOS = {
 const VARIANT_DEVICES: Record<string, Device> = {
   dark: { ...PHONE, colorScheme: 'dark' },
   japanese: { ...PHONE, language: 'ja' },
+  narrow: { ...PHONE, viewport: { width: 360, height: 740 }, insets: { top: 24, bottom: 16 } },
   small: { ...PHONE, viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
   'large-text': { ...PHONE, fontScale: 2 },
   tablet: { ...PHONE, viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },

@@ -1,13 +1,13 @@
 import type { Page } from 'playwright-core';
 import type { StoredState } from '@/domain/stored-state';
-import { dragLeft, getButton, fillField, pressButton } from '../preview/page-actions';
+import { dragLeft, getButton, fillField, openSheet, pressButton } from '../preview/page-actions';
 import { FRESH_INSTALL, getSampleItem, keepItems, type Scenarios } from './scenario';
 
 const RESTOCK_PATH = '/restock';
 const PREPAREDNESS_PATH = '/preparedness';
 
 async function fillBoughtSheet(page: Page, label: string, text: string): Promise<void> {
-  await pressButton(page, 'Bought Canned tuna');
+  await openSheet(page, 'Bought Canned tuna');
   await fillField(page, label, text);
 }
 
@@ -28,18 +28,18 @@ export const PLANNING_SCENARIOS: Scenarios = {
     path: RESTOCK_PATH,
     hasVariants: true,
     async interact(page, t) {
-      await pressButton(page, t('restock.boughtItem', { name: t('presets.cannedTuna') }));
+      await openSheet(page, t('restock.boughtItem', { name: t('presets.cannedTuna.name') }));
       await pressButton(page, t('expiry.addYears', { count: 3 }));
     },
   },
   'bought-no-older-units': {
     path: RESTOCK_PATH,
-    interact: (page) => pressButton(page, 'Bought Cup noodles'),
+    interact: (page) => openSheet(page, 'Bought Cup noodles'),
   },
   'bought-date-missing': {
     path: RESTOCK_PATH,
     async interact(page) {
-      await pressButton(page, 'Bought Water 2 L');
+      await openSheet(page, 'Bought Water 2 L');
       await pressButton(page, 'Confirm');
     },
   },

@@ -4,6 +4,7 @@ import type { Item } from '@/domain/item';
 import type { StoredState } from '@/domain/stored-state';
 import type { Localization } from '@/shared/i18n/localization';
 import { createSampleState } from '../../dev/samples/sample-state';
+import { ANIMATION_DELAY_MS } from '../preview/page-actions';
 import {
   createDeviceLocalization,
   type PageSetup,
@@ -13,7 +14,7 @@ import {
 
 /** One screen state. `itemCount` defaults to the 12-item family. */
 export interface Scenario extends PageSetup {
-  /** Also captures the state in dark, in Japanese, on a small phone, at 2× text and on a tablet. */
+  /** Also captures the state in dark, in Japanese, on small phones, at 2× text and on a tablet. */
   hasVariants?: boolean;
   interact?: (page: Page, t: TFunction, localization: Localization) => Promise<unknown>;
 }
@@ -57,5 +58,7 @@ export function keepItems(...names: SampleItemName[]): (state: StoredState) => v
 
 export async function scrollToEnd(page: Page): Promise<void> {
   await page.mouse.move(200, 400);
+  // A virtualized list renders its remaining rows after the first screen.
+  await page.waitForTimeout(ANIMATION_DELAY_MS);
   await page.mouse.wheel(0, 5000);
 }

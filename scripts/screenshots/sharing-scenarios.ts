@@ -21,11 +21,11 @@ function createRelativeCode(localization: Localization): string {
   const tuna = getSampleItem(state, 'tuna');
   state.stockpile.items = [
     tuna,
-    { ...tuna, id: 'fruit', name: t('presets.cannedFruit') },
+    { ...tuna, id: 'fruit', name: t('presets.cannedFruit.name') },
     {
       ...tuna,
       id: 'bread',
-      name: t('presets.cannedBread'),
+      name: t('presets.cannedBread.name'),
       category: 'staple',
       unitAmount: 1,
       lots: [{ quantity: 8, expiry: '2031-10-31' }],

@@ -3,7 +3,14 @@ import type { Page } from 'playwright-core';
 import type { StoredState } from '@/domain/stored-state';
 import { STATE_KEY } from '@/store/persistence';
 import { BROWSER_RECOVERY_KEY } from '../../dev/fake-settings';
-import { dragLeft, getButton, fillField, pressButton, selectOption } from '../preview/page-actions';
+import {
+  dragLeft,
+  getButton,
+  fillField,
+  openSheet,
+  pressButton,
+  selectOption,
+} from '../preview/page-actions';
 import {
   createFamilyState,
   FRESH_INSTALL,
@@ -18,7 +25,7 @@ export function emptyCurryItem(state: StoredState): void {
 }
 
 function openUsedSheet(page: Page, t: TFunction): Promise<void> {
-  return pressButton(page, t('stock.markUsed', { name: t('presets.packRice') }));
+  return openSheet(page, t('stock.markUsed', { name: t('presets.packRice.name') }));
 }
 
 async function markRiceUsed(page: Page, t: TFunction): Promise<void> {
@@ -89,7 +96,7 @@ export const STOCK_SCENARIOS: Scenarios = {
   used: { hasVariants: true, interact: openUsedSheet },
   'used-some': {
     async interact(page) {
-      await pressButton(page, 'Mark Water 2 L as used');
+      await openSheet(page, 'Mark Water 2 L as used');
       await fillField(page, 'Quantity used', '12');
     },
   },

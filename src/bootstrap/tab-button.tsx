@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { Typography } from '@/components/Typography';
@@ -30,7 +30,8 @@ export function TabButton({
   const badgeText = badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount;
   return (
     <Touchable
-      role="tab"
+      // iOS has no trait for a tab: VoiceOver expects buttons inside a tab bar.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={badgeCount > 0 ? t('tabs.withBadge', { label, count: badgeCount }) : label}
       aria-selected={isSelected}
       onPress={onPress}
@@ -54,7 +55,7 @@ export function TabButton({
 const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
-    minWidth: '22%',
+    minWidth: size.row,
     minHeight: size.control,
     alignItems: 'center',
     gap: 2,

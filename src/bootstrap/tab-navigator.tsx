@@ -5,7 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { contentColumn, spacing, useColors } from '@/shared/theme';
 import { useAppState } from '@/store/store-context';
 import { TabButton } from './tab-button';
@@ -53,7 +53,7 @@ function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps): R
         },
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'} style={styles.tabs}>
         {TABS.map(({ routeName, labelKey, icon }) => (
           <TabButton
             key={routeName}

@@ -1,13 +1,13 @@
 import { useScrollToTop } from 'expo-router';
-import { type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { type FlatList, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { LAYOUT_ANIMATION } from '@/shared/motion';
 import { contentColumn, spacing } from '@/shared/theme';
 import { type CardAppearance, CardListCell } from './CardListCell';
 
 // Lets the last row scroll clear of the floating button and the snackbar.
-const BOTTOM_CLEARANCE = 80;
+const BOTTOM_CLEARANCE = 120;
 
 export interface CardSection<Row> extends CardAppearance {
   rows: readonly Row[];
@@ -19,6 +19,8 @@ interface CardListProps<Row> {
   renderRow: (row: Row, section: CardSection<Row>) => ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
+  /** The list scrolls to its top when this value changes. */
+  scrollResetKey?: unknown;
 }
 
 /** A virtualized list that draws each section as one card. */
@@ -28,9 +30,14 @@ export function CardList<Row>({
   renderRow,
   header,
   footer,
+  scrollResetKey,
 }: CardListProps<Row>): ReactNode {
-  const listRef = useRef(null);
+  const listRef = useRef<FlatList>(null);
   useScrollToTop(listRef);
+  useEffect(
+    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    [scrollResetKey],
+  );
   const cells = sections.flatMap((section) =>
     section.rows.map((row, rowIndex) => ({ section, row, rowIndex })),
   );

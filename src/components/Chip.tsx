@@ -33,6 +33,7 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel ?? label}
       aria-checked={role === 'radio' ? isSelected : undefined}
+      aria-selected={role === 'button' ? isSelected : undefined}
       hitSlop={spacing.xs}
       onPress={onPress}
       style={[

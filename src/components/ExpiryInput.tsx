@@ -7,6 +7,7 @@ import { parseExpiryInput } from '@/domain/expiry-input';
 import type { ExpiryDraft } from '@/domain/input-schemas';
 import { type Expiry, isExpired } from '@/domain/lots';
 import { useServices } from '@/services/services-context';
+import { useAnnouncement } from '@/services/use-announcement';
 import { joinFacts } from '@/shared/i18n/formatters';
 import { useFormatters } from '@/shared/i18n/localization-context';
 import { useIsStacked } from '@/shared/text-scale';
@@ -51,9 +52,21 @@ export function ExpiryInput({
   const isErrorShown = isRejected || (!isTyping && value !== '');
   const restingText = date ? formatDate(date) : (value ?? t('expiry.none'));
   const isPast = isExpired(date, today);
+  const hint = joinFacts(
+    isTyping && date !== null && formatLongDate(date),
+    isPast && t('expiry.alreadyExpired'),
+  );
+  useAnnouncement(hint);
+
+  // Typing starts with the first change. On iOS, a new value at focus would clear the selection.
+  function changeText(text: string): void {
+    setIsTyping(true);
+    onChange(text);
+  }
 
   function selectExpiry(expiry: Expiry): void {
     Keyboard.dismiss();
+    setIsTyping(false);
     onChange(expiry);
     screenReader.announceMessage(formatExpiry(expiry));
   }
@@ -69,18 +82,13 @@ export function ExpiryInput({
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         selectTextOnFocus
-        onChangeText={onChange}
-        onFocus={() => setIsTyping(true)}
+        onChangeText={changeText}
         onBlur={() => setIsTyping(false)}
         trailing={<DatePickerButton initialDate={date ?? today} onPickDate={selectExpiry} />}
       />
-      {date && (isTyping || isPast) && (
-        <Typography
-          variant="smallBold"
-          tone={isPast ? 'statusExpiring' : 'primary'}
-          aria-live="polite"
-        >
-          {joinFacts(isTyping && formatLongDate(date), isPast && t('expiry.alreadyExpired'))}
+      {hint !== '' && (
+        <Typography variant="smallBold" tone={isPast ? 'statusExpiring' : 'primary'}>
+          {hint}
         </Typography>
       )}
       {shelfLifeMonths && (

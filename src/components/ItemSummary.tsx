@@ -6,6 +6,7 @@ import { Typography } from './Typography';
 
 interface ItemSummaryProps extends PropsWithChildren<Omit<CategoryTileProps, 'isLarge'>> {
   title: string;
+  titleBadge?: ReactNode;
 }
 
 /** The leading part of a list row: the category tile, a title, and `children` below the title. */
@@ -13,15 +14,22 @@ export function ItemSummary({
   category,
   appearance,
   title,
+  titleBadge,
   children,
 }: ItemSummaryProps): ReactNode {
   return (
     <View style={styles.summary}>
       <CategoryTile category={category} appearance={appearance} />
       <View style={styles.text}>
-        <Typography variant="bodyBold" tone={appearance === 'inactive' ? 'textSecondary' : 'text'}>
-          {title}
-        </Typography>
+        <View style={styles.titleLine}>
+          <Typography
+            variant="bodyBold"
+            tone={appearance === 'inactive' ? 'textSecondary' : 'text'}
+          >
+            {title}
+          </Typography>
+          {titleBadge}
+        </View>
         {children}
       </View>
     </View>
@@ -40,4 +48,11 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   text: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
 });

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '@/shared/text-scale';
 import { radius, spacing, useColors } from '@/shared/theme';
 import { Mascot, type MascotMood } from './artwork/Mascot';
 import { Icon } from './Icon';
@@ -16,10 +17,11 @@ interface MascotCardProps {
 
 export function MascotCard({ mood, title, message, onPress }: MascotCardProps): ReactNode {
   const colors = useColors();
+  const mascotSize = useHasLargeText() ? 40 : 60;
   const cardStyle = [styles.card, { backgroundColor: colors.primaryContainer }];
   const content = (
     <>
-      <Mascot mood={mood} size={60} />
+      <Mascot mood={mood} size={mascotSize} />
       <View style={[styles.bubbleTail, { backgroundColor: colors.surface }]} />
       <View style={[styles.bubble, { backgroundColor: colors.surface }]}>
         <View style={styles.text}>

@@ -5,45 +5,34 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Category } from '@/domain/item';
-import { useAnnouncement } from '@/services/use-announcement';
 import { radius, size, spacing, useColors } from '@/shared/theme';
+import { useBackButton } from '@/shared/use-back-button';
 import { useRequiredContext } from '@/shared/use-required-context';
-import { CategoryTile } from './CategoryTile';
-import { IconButton } from './IconButton';
 import { SetIsSheetOpenContext } from './SheetHost';
-import { Typography } from './Typography';
 
 export const IsInSheetContext = createContext(false);
 
 interface ModalSheetProps extends PropsWithChildren {
-  title: string;
-  subtitle?: string;
-  category?: Category;
   onClose: () => void;
 }
 
-/** A bottom sheet that is open while it is mounted. `onClose` must unmount it. */
-export function ModalSheet({
-  title,
-  subtitle,
-  category,
-  onClose,
-  children,
-}: ModalSheetProps): ReactNode {
-  const { t } = useTranslation();
+/**
+ * A bottom sheet that is open while it is mounted. `onClose` must unmount it.
+ * `children` reach the portal one render late, so the state of an input must live inside them.
+ */
+export function ModalSheet({ onClose, children }: ModalSheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const isScreenFocused = useIsFocused();
   const setIsSheetOpen = useRequiredContext(SetIsSheetOpenContext, 'SetIsSheetOpenContext');
   const sheetRef = useRef<BottomSheetModal>(null);
-  useAnnouncement(title);
+  useBackButton(true, onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -58,11 +47,6 @@ export function ModalSheet({
   useEffect(() => {
     // A notification tap can navigate while the sheet is open.
     if (!isScreenFocused) onClose();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
   }, [isScreenFocused, onClose]);
 
   function handleDismiss(): void {
@@ -74,6 +58,8 @@ export function ModalSheet({
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       topInset={insets.top + spacing.sm}
       keyboardBlurBehavior="restore"
       backdropComponent={SheetBackdrop}
@@ -93,25 +79,6 @@ export function ModalSheet({
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
         >
-          <View style={styles.header}>
-            {category && <CategoryTile category={category} />}
-            <View style={styles.titles}>
-              <Typography role="heading" variant="heading" isDense>
-                {title}
-              </Typography>
-              {Boolean(subtitle) && (
-                <Typography variant="small" tone="textSecondary" isDense>
-                  {subtitle}
-                </Typography>
-              )}
-            </View>
-            <IconButton
-              icon={X}
-              tone="text"
-              accessibilityLabel={t('common.close')}
-              onPress={onClose}
-            />
-          </View>
           <IsInSheetContext value>{children}</IsInSheetContext>
         </View>
       </BottomSheetScrollView>
@@ -121,11 +88,19 @@ export function ModalSheet({
 
 // The library's own backdrop, handle and background announce themselves in English.
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const colors = useColors();
   return (
     <BottomSheetBackdrop
       {...props}
       accessible={false}
+      accessibilityLabel=""
+      accessibilityHint={t('common.close')}
+      onPress={() => Keyboard.dismiss()}
+      // With the keyboard open, a press only dismisses the keyboard and keeps the input.
+      pressBehavior={isKeyboardVisible ? 'collapse' : 'close'}
+      accessibilityRole="none"
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
@@ -149,6 +124,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.md },
-  titles: { flex: 1, marginRight: -spacing.md },
 });

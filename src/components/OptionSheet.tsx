@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, size, spacing, useColors } from '@/shared/theme';
 import { ModalSheet } from './ModalSheet';
 import { RadioIcon } from './RadioIcon';
+import { SheetHeader } from './SheetHeader';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -23,7 +24,8 @@ export function OptionSheet<Value extends string | null>({
 }: OptionSheetProps<Value>): ReactNode {
   const colors = useColors();
   return (
-    <ModalSheet title={title} onClose={onClose}>
+    <ModalSheet onClose={onClose}>
+      <SheetHeader title={title} onClose={onClose} />
       <View role="radiogroup">
         {options.map(({ value, label, detail }) => {
           const isSelected = value === selectedValue;

@@ -13,7 +13,7 @@ export function Snackbar(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const notice = useAppState(selectVisibleNotice);
-  const { undoLastChange } = useActions();
+  const { clearNotice, undoLastChange } = useActions();
   if (!notice) return null;
 
   return (
@@ -21,9 +21,16 @@ export function Snackbar(): ReactNode {
       entering={ENTERING_ANIMATION}
       style={[styles.snackbar, { backgroundColor: colors.inverseSurface }]}
     >
-      <Typography variant="small" tone="onInverseSurface" style={styles.message}>
-        {notice.message}
-      </Typography>
+      <Touchable
+        role="button"
+        accessibilityHint={t('common.close')}
+        onPress={clearNotice}
+        style={styles.message}
+      >
+        <Typography variant="small" tone="onInverseSurface">
+          {notice.message}
+        </Typography>
+      </Touchable>
       {notice.undoStockpile && (
         <Touchable role="button" onPress={undoLastChange} style={styles.action}>
           <Typography variant="smallBold" tone="inversePrimary" isDense>
@@ -42,6 +49,6 @@ const styles = StyleSheet.create({
     minHeight: size.control,
     borderRadius: radius.control,
   },
-  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  message: { flex: 1, padding: spacing.lg },
   action: { minHeight: size.control, justifyContent: 'center', paddingHorizontal: spacing.lg },
 });

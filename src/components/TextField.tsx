@@ -85,7 +85,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  // The padding gives way to the thicker border, so that focus does not move the content.
+  // padding + borderWidth is constant, so that focus does not move the content.
   frame: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,12 +8,14 @@ import { joinFacts } from '@/shared/i18n/formatters';
 import { useFormatters } from '@/shared/i18n/localization-context';
 import { useGuardedAction } from '@/shared/use-guarded-action';
 import { useActions } from '@/store/store-context';
+import { useItemTitle } from '@/store/use-item-title';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Chip } from './Chip';
 import { ModalSheet } from './ModalSheet';
 import { NumberStepper } from './NumberStepper';
+import { SheetHeader } from './SheetHeader';
 
 const QUICK_QUANTITIES = [1, 2, 3];
 
@@ -22,18 +24,27 @@ interface UsedSheetProps {
   onClose: () => void;
 }
 
-export function UsedSheet({ item, onClose }: UsedSheetProps): ReactNode {
+export function UsedSheet(props: UsedSheetProps): ReactNode {
+  return (
+    <ModalSheet onClose={props.onClose}>
+      <UsedForm {...props} />
+    </ModalSheet>
+  );
+}
+
+function UsedForm({ item, onClose }: UsedSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const { recordUsage } = useActions();
+  const title = useItemTitle(item);
   const stockQuantity = sumQuantities(item.lots);
   const [quantityText, setQuantityText] = useState(String(stockQuantity));
   const range = { min: 1, max: stockQuantity };
   const quantity = parseIntegerInput(quantityText, range);
+  const firstLotQuantity = sumQuantities(item.lots.slice(0, 1));
   const chipQuantities = [
-    ...QUICK_QUANTITIES.filter((count) => count < stockQuantity),
-    stockQuantity,
-  ];
+    ...new Set([...QUICK_QUANTITIES, firstLotQuantity, stockQuantity]),
+  ].filter((count) => count <= stockQuantity);
 
   const confirmUsage = useGuardedAction(() => {
     if (quantity === null) return false;
@@ -43,15 +54,16 @@ export function UsedSheet({ item, onClose }: UsedSheetProps): ReactNode {
   });
 
   return (
-    <ModalSheet
-      title={t('usedSheet.title')}
-      subtitle={joinFacts(
-        item.name,
-        t('usedSheet.inStock', { quantity: formatQuantity(stockQuantity, item.unit) }),
-      )}
-      category={item.category}
-      onClose={onClose}
-    >
+    <>
+      <SheetHeader
+        title={t('usedSheet.title')}
+        subtitle={joinFacts(
+          title,
+          t('usedSheet.inStock', { quantity: formatQuantity(stockQuantity, item.unit) }),
+        )}
+        category={item.category}
+        onClose={onClose}
+      />
       <NumberStepper
         label={t('usedSheet.quantity')}
         isLabelHidden
@@ -67,7 +79,7 @@ export function UsedSheet({ item, onClose }: UsedSheetProps): ReactNode {
             key={count}
             role="radio"
             label={count === stockQuantity ? t('usedSheet.all', { count }) : String(count)}
-            flexBasis="18%"
+            flexBasis="auto"
             isSelected={count === quantity}
             onPress={() => setQuantityText(String(count))}
           />
@@ -83,13 +95,13 @@ export function UsedSheet({ item, onClose }: UsedSheetProps): ReactNode {
         isDisabled={quantity === null}
         onPress={confirmUsage}
       />
-    </ModalSheet>
+    </>
   );
 }
 
 function UsageOutcome({ item, quantity }: { item: Item; quantity: number }): ReactNode {
   const { t } = useTranslation();
-  const { formatLots, formatQuantity } = useFormatters();
+  const { formatExpiry, formatQuantity } = useFormatters();
   const { takenLots, remainingLots } = takeUnits(item.lots, quantity);
   const remainingQuantity = sumQuantities(remainingLots);
 
@@ -97,7 +109,12 @@ function UsageOutcome({ item, quantity }: { item: Item; quantity: number }): Rea
     remainingQuantity === 0
       ? t('usedSheet.noneLeft')
       : t('usedSheet.someLeft', { quantity: formatQuantity(remainingQuantity, item.unit) });
-  const lots = formatLots(takenLots);
+  const lotTexts = takenLots.map((lot) =>
+    t('usedSheet.takenLot', {
+      quantity: formatQuantity(lot.quantity, item.unit),
+      date: formatExpiry(lot.expiry),
+    }),
+  );
 
   return (
     <Banner
@@ -107,11 +124,7 @@ function UsageOutcome({ item, quantity }: { item: Item; quantity: number }): Rea
         count: quantity,
         quantity: formatQuantity(quantity, item.unit),
       })}
-      message={
-        item.lots.length > 1
-          ? `${remainderText}\n${t('usedSheet.takenFrom', { lots })}`
-          : remainderText
-      }
+      message={[remainderText, ...(item.lots.length > 1 ? lotTexts : [])].join('\n')}
     />
   );
 }

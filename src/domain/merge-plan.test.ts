@@ -1,7 +1,11 @@
 import * as fc from 'fast-check';
 import { PROPERTY_SEED, stockpileArbitrary } from '../../tests/arbitraries';
 import { createContext, createItem, createStockpile } from '../../tests/factories';
-import { listSharedContent, mergeStockpiles, planMerge } from '../../tests/merge-utilities';
+import {
+  listSharedContent,
+  mergeStockpiles,
+  buildTestMergePlan,
+} from '../../tests/merge-utilities';
 import { findOpenEntry } from './restock';
 import { dismissRestockEntry } from './stockpile-changes';
 
@@ -12,7 +16,7 @@ function createList(...itemOverrides) {
 }
 
 function listMatchedIds(local, incoming) {
-  return planMerge(local, incoming).rows.map((row) => row.local?.id);
+  return buildTestMergePlan(local, incoming).rows.map((row) => row.local?.id);
 }
 
 describe('matching', () => {
@@ -82,7 +86,7 @@ describe('applyMergePlan', () => {
     ['bought', boughtWater],
     ['dismissed', dismissRestockEntry(usedWater, 'water', createContext())],
   ])('closes an entry that the other phone %s', (_title, incoming) => {
-    expect(planMerge(usedWater, incoming).rows[0].closesRestockEntry).toBe(true);
+    expect(buildTestMergePlan(usedWater, incoming).rows[0].closesRestockEntry).toBe(true);
     expect(findOpenEntry(mergeStockpiles(usedWater, incoming), 'water')).toBeUndefined();
   });
 
@@ -133,7 +137,7 @@ describe('properties', () => {
   test('the plan is independent of the payload order', () =>
     checkStockpilePairs((local, incoming) => {
       const reversed = { ...incoming, items: [...incoming.items].reverse() };
-      expect(planMerge(local, reversed)).toEqual(planMerge(local, incoming));
+      expect(buildTestMergePlan(local, reversed)).toEqual(buildTestMergePlan(local, incoming));
     }));
 
   test('two phones agree after one round trip', () =>

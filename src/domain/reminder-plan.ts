@@ -23,7 +23,7 @@ export interface PlannedReminder {
   /** Lots that expire on the day of `fireAt`. */
   dueLots: DatedLot[];
   /** Lots that expire 30 days after `fireAt`. */
-  upcomingLots: DatedLot[];
+  warningLots: DatedLot[];
   /** True for the last reminder of a plan that was truncated at MAX_PENDING_REMINDERS. */
   isLastBeforeTruncation: boolean;
 }
@@ -88,7 +88,7 @@ export function buildReminderPlan(
       id: getReminderId(date),
       fireAt: setHours(parseISO(date), REMINDER_HOUR),
       dueLots: lotsByExpiry.get(date) ?? [],
-      upcomingLots: lotsByWarningDate.get(date) ?? [],
+      warningLots: lotsByWarningDate.get(date) ?? [],
       isLastBeforeTruncation: isTruncated && index === MAX_PENDING_REMINDERS - 1,
     }));
 }

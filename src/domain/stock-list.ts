@@ -71,7 +71,10 @@ export function buildStockSections(
   return [...groups].map(([urgency, items]) => ({ urgency, items }));
 }
 
-function compareByNameAndId(left: Item, right: Item): number {
+export function compareByNameAndId(
+  left: Pick<Item, 'name' | 'id'>,
+  right: Pick<Item, 'name' | 'id'>,
+): number {
   return (
     compareStrings(left.name.toLowerCase(), right.name.toLowerCase()) ||
     compareStrings(left.id, right.id)

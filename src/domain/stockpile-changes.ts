@@ -53,7 +53,7 @@ export function editItem(
   context: ChangeContext,
 ): Stockpile {
   const item = getItem(stockpile, itemId);
-  // A new updatedAt on unchanged fields would outrank a real change made on another device.
+  // A new updatedAt on unchanged fields would override a change made on another device.
   if (serializeItemFields(fields) === serializeItemFields(item)) return stockpile;
 
   const addedQuantity = Math.max(0, sumQuantities(fields.lots) - sumQuantities(item.lots));
@@ -119,7 +119,7 @@ export function dismissRestockEntry(
   const items = replaceItem(stockpile.items, {
     ...item,
     dismissedExpiry: getExpiredLots(item.lots, toCalendarDate(context.now)).at(-1)?.expiry ?? null,
-    // 1 ms carries the dismissal to another device without outranking a purchase made there.
+    // 1 ms propagates the dismissal to another device without overriding a purchase made there.
     updatedAt: openEntry.usedQuantity > 0 ? addOneMillisecond(item.updatedAt) : item.updatedAt,
   });
   const restockEntries = stockpile.restockEntries.filter((entry) => entry.itemId !== itemId);

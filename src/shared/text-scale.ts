@@ -9,9 +9,9 @@ export const MAX_DENSE_TEXT_SCALE = 1.3;
 const MIN_SINGLE_ROW_WIDTH = 340;
 
 /** True when a narrow screen or large text requires rows to stack their content. */
-export function useIsStacked(): boolean {
+export function useIsStacked(minWidth = MIN_SINGLE_ROW_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return Math.min(width, size.content) / fontScale < MIN_SINGLE_ROW_WIDTH;
+  return Math.min(width, size.content) / fontScale < minWidth;
 }
 
 export function useHasLargeText(): boolean {

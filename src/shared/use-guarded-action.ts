@@ -4,9 +4,9 @@ import { useRef } from 'react';
  * Makes `action` safe against a double tap. Calls are ignored while it runs, and permanently after
  * it returns true, because a closing screen or sheet still receives taps.
  */
-export function useGuardedAction<Parameters extends unknown[]>(
-  action: (...parameters: Parameters) => boolean | void | Promise<boolean | void>,
-): (...parameters: Parameters) => Promise<void> {
+export function useGuardedAction<Arguments extends unknown[]>(
+  action: (...parameters: Arguments) => boolean | void | Promise<boolean | void>,
+): (...parameters: Arguments) => Promise<void> {
   const isLockedRef = useRef(false);
 
   return async (...parameters) => {

@@ -31,8 +31,9 @@ export function createTaskRunner(
 
   function setRetry(retry: (() => void) | undefined): void {
     const { failedTasks } = store.getState();
-    if (failedTasks[task] !== retry)
+    if (failedTasks[task] !== retry) {
       store.setState({ failedTasks: { ...failedTasks, [task]: retry } });
+    }
   }
 
   return requestRun;

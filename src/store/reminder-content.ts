@@ -23,7 +23,7 @@ export function createReminderContentProvider(): ReminderContentProvider {
 
   return (reminder, localization) => {
     // Items are immutable, and with the date in the id they determine the lots.
-    const items = [...reminder.dueLots, ...reminder.upcomingLots].map((lot) => lot.item);
+    const items = [...reminder.dueLots, ...reminder.warningLots].map((lot) => lot.item);
     const inputs = [localization, reminder.isLastBeforeTruncation, ...items];
     const cacheEntry = cache.get(reminder.id);
     if (cacheEntry && shallow(cacheEntry.inputs, inputs)) return cacheEntry.content;
@@ -44,20 +44,21 @@ function buildReminderContent(
 }
 
 function describeLots(
-  { dueLots, upcomingLots }: PlannedReminder,
+  { dueLots, warningLots }: PlannedReminder,
   { t, formatters }: Localization,
 ): ReminderContent {
-  const lots = [...dueLots, ...upcomingLots];
+  const lots = [...dueLots, ...warningLots];
   const [firstLot] = lots;
-  if (!firstLot)
+  if (!firstLot) {
     return { title: t('reminders.stockCheckTitle'), body: t('reminders.stockCheckBody') };
+  }
 
   const { item, quantity, expiry } = firstLot;
   const itemCount = new Set(lots.map((lot) => lot.item)).size;
-  const kind = dueLots.length > 0 ? 'due' : 'upcoming';
+  const kind = dueLots.length > 0 ? 'due' : 'warning';
   const body =
     lots.length > 1
-      ? [...listNames('due', dueLots, t), ...listNames('upcoming', upcomingLots, t)].join('\n')
+      ? [...listNames('due', dueLots, t), ...listNames('warning', warningLots, t)].join('\n')
       : t(`reminders.${kind}Body`, {
           quantity: formatters.formatQuantity(quantity, item.unit),
           date: formatters.formatDate(expiry),
@@ -68,7 +69,7 @@ function describeLots(
 }
 
 /** Returns one line that names the items of `lots`, or no line when `lots` is empty. */
-function listNames(kind: 'due' | 'upcoming', lots: DatedLot[], t: TFunction): string[] {
+function listNames(kind: 'due' | 'warning', lots: DatedLot[], t: TFunction): string[] {
   if (lots.length === 0) return [];
   const listedNames = lots
     .slice(0, MAX_LISTED_NAMES)

@@ -23,7 +23,7 @@ export function buildDeviceReminderPlan(
   return buildReminderPlan(stockpile.items, { now, includeStockCheck });
 }
 
-/** Keeps `permission` and the device's pending notifications in step with the state. */
+/** Keeps `permission` and the device's pending notifications synchronized with the state. */
 export function startReminderSync(store: AppStore, services: Services): Unsubscribe {
   const getContent = createReminderContentProvider();
   const requestSync = createTaskRunner(store, 'reminders', () =>
@@ -68,6 +68,7 @@ async function syncReminders(
   });
   const results = await applyTimeout(Promise.allSettled(scheduleCalls), DEVICE_CALL_TIMEOUT_MS);
   const rejectedCount = results.filter((result) => result.status === 'rejected').length;
-  if (rejectedCount > 0)
+  if (rejectedCount > 0) {
     throw new Error(`${rejectedCount} of ${plan.length} schedule calls rejected`);
+  }
 }

@@ -61,7 +61,8 @@ export function createStockpileActions(store: AppStore, services: Services): Sto
 
     editItem({ id: itemId }, fields) {
       const message = getLocalization().t('notices.saved', { name: fields.name });
-      return applyChange(changes.editItem, { itemId, fields }, { message, hasHaptic: true });
+      const feedback = { message, hasUndo: true, hasHaptic: true };
+      return applyChange(changes.editItem, { itemId, fields }, feedback);
     },
 
     deleteItem({ id, name }) {

@@ -7,12 +7,8 @@ import type { AppState, AppStore } from './app-store';
 
 export const StoreContext = createContext<{ store: AppStore; actions: Actions } | null>(null);
 
-export function useAppStore(): AppStore {
-  return useRequiredContext(StoreContext, 'StoreContext').store;
-}
-
 export function useAppState<Selection>(selector: (state: AppState) => Selection): Selection {
-  return useStore(useAppStore(), selector);
+  return useStore(useRequiredContext(StoreContext, 'StoreContext').store, selector);
 }
 
 export function useActions(): Actions {

@@ -5,6 +5,7 @@ import {
   dragLeft,
   fillField,
   getButton,
+  openSheet,
   pressButton,
   selectOption,
 } from '../../scripts/preview/page-actions';
@@ -98,6 +99,21 @@ for (const [path, buttonName, sheetTitle] of [
     },
   );
 }
+
+testPage(
+  'a sheet input keeps its caret position',
+  { itemCount: 1, path: '/restock' },
+  async (page) => {
+    await openSheet(page, 'Bought Water 2 L');
+    await page.getByLabel('New expiry date').click({ delay: 100 });
+
+    for (const key of [...'20.3', 'ArrowLeft', 'ArrowLeft', ...'29']) {
+      await page.keyboard.press(key);
+    }
+
+    assert.equal(await page.getByLabel('New expiry date').inputValue(), '2029.3');
+  },
+);
 
 testPage('older and newer bottles keep their reminders after a reload', {}, async (page) => {
   await pressButton(page, 'Add item');

@@ -3,8 +3,8 @@ import { createItem, createShareCode } from '../factories';
 import { listReminderTimes, readStoredItems, readStoredState } from '../phone';
 import { advanceTime, openPath, renderApp, restartApp } from '../render-app';
 import {
+  addWaterItem,
   doubleTapButton,
-  editItemField,
   enterWaterItem,
   fillField,
   getRow,
@@ -44,6 +44,7 @@ const CHANGES = [
     },
     buttonName: 'Save',
     expectedQuantities: [5],
+    hasUndo: true,
   },
   {
     title: 'Used',
@@ -149,7 +150,7 @@ describe('Undo', () => {
     await renderApp(initialState);
     await markUsed('Water 2L', 1);
 
-    await editItemField('Water 2L', 'Name', 'Renamed');
+    await addWaterItem('Second');
 
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });

@@ -76,7 +76,8 @@ describe('on a fresh install', () => {
   });
 
   test('the preview renders only a window of a long list', async () => {
-    await submitShareCode(createShareCode(createItems(600)));
+    phone.clipboardText = createShareCode(createItems(600));
+    await pressButton('Paste');
     expect(screen.getAllByRole('checkbox').length).toBeLessThan(30);
   });
 });

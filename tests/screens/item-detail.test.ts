@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createItem } from '../factories';
 import { advanceTime, renderApp } from '../render-app';
-import { pressButton } from '../user-actions';
+import { fillField, pressButton } from '../user-actions';
 
 const path = '/item?itemId=water';
 
@@ -29,6 +29,20 @@ test('the restock row opens the Restock tab', async () => {
   expect(screen.getByText('1 thing to buy')).toBeOnTheScreen();
 });
 
+test('"Add stock" refills a used-up item from today', async () => {
+  await renderApp({
+    items: [createItem({ id: 'water', quantity: 0, daysLeft: 9 })],
+    usedQuantities: { water: 6 },
+    path,
+  });
+
+  await pressButton('Add stock');
+  await pressButton('+1 year');
+  await pressButton('Save');
+
+  expect(screen.getByText('Jan 8, 2028').parent).toHaveTextContent(/6 bottles/);
+});
+
 describe('a reminder tap', () => {
   const reminderId = 'reminder-2028-01-08';
 
@@ -51,6 +65,16 @@ describe('a reminder tap', () => {
     await act(() => phone.reminders.tapReminder(reminderId));
 
     expect(screen.getByText('No stock yet')).toBeOnTheScreen();
+  });
+
+  test('leaves a draft open when the user declines to discard it', async () => {
+    const phone = await renderApp({ items: [createItem()], path: '/item-editor' });
+    await fillField('Name', 'Candles');
+    phone.confirmationAnswer = false;
+
+    await act(() => phone.reminders.tapReminder(reminderId));
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Candles');
   });
 
   test('that launches the app opens its item after loading', async () => {

@@ -1,8 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createItem, createLot } from '../factories';
 import { readStoredItems } from '../phone';
 import { renderApp } from '../render-app';
-import { enterWaterItem, fillField, openEditor, pressButton, selectOption } from '../user-actions';
+import {
+  enterWaterItem,
+  fillField,
+  markUsed,
+  openEditor,
+  pressButton,
+  selectOption,
+} from '../user-actions';
 
 describe('a new item', () => {
   let phone;
@@ -33,7 +40,7 @@ describe('a new item', () => {
     },
   );
 
-  test('stores untidy input like clean input', async () => {
+  test('normalizes whitespace, digit width and the decimal comma', async () => {
     await fillField('Name', ' Spring \n water ');
     await fillField('Quantity', '１２');
     await fillField('Litres per bottle', '0,5');
@@ -44,8 +51,8 @@ describe('a new item', () => {
     ]);
   });
 
-  test('spells out a typed date', async () => {
-    await fireEvent(screen.getByLabelText('Expiry date'), 'focus');
+  test('shows a typed date in the long format', async () => {
+    await fillField('Expiry date', '3/29');
     expect(screen.getByText('March 31, 2029')).toBeOnTheScreen();
   });
 
@@ -56,7 +63,7 @@ describe('a new item', () => {
 
   test('warns about a past date', async () => {
     await fillField('Expiry date', '2026.12');
-    expect(screen.getByText('Already expired')).toBeOnTheScreen();
+    expect(screen.getByText('December 31, 2026 · Already expired')).toBeOnTheScreen();
   });
 
   test('stores "No expiry" as null', async () => {
@@ -107,6 +114,17 @@ describe('a new item', () => {
     expect(screen.getByRole('radio', { name: 'Garage' })).toBeChecked();
   });
 
+  test('Save closes the blank draft after "Save and add next"', async () => {
+    await pressButton('Save and add next');
+    await pressButton('Save');
+    expect(screen.getByRole('heading', { name: 'Stock' })).toBeOnTheScreen();
+  });
+
+  test('does not reuse litres as meals', async () => {
+    await selectOption('Staple');
+    expect(screen.getByLabelText('Meals per pack')).toHaveDisplayValue('');
+  });
+
   test('stays open when the user declines to discard it', async () => {
     phone.confirmationAnswer = false;
     await pressButton('Close');
@@ -128,7 +146,7 @@ describe('an existing item', () => {
     await openEditor('Water 2L');
   });
 
-  test('closes without a question when it is unchanged', async () => {
+  test('closes without confirmation when it is unchanged', async () => {
     await pressButton('Close');
     expect(phone.confirmationRequests).toEqual([]);
     expect(screen.queryByLabelText('Name')).toBeNull();
@@ -150,4 +168,13 @@ describe('an existing item', () => {
     await pressButton('Delete');
     expect(readStoredItems(phone)).toHaveLength(1);
   });
+});
+
+test('opening the editor ends the Undo of an earlier change', async () => {
+  await renderApp({ items: [createItem()] });
+  await markUsed('Water 2L', 2);
+
+  await openEditor('Water 2L');
+
+  expect(screen.queryByText('Undo')).toBeNull();
 });

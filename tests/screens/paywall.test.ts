@@ -28,7 +28,7 @@ describe('on opening', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('prices that never arrive time out, and Retry loads them', async () => {
+  test('Retry loads the prices after getOffers times out', async () => {
     const phone = await renderApp({ settings: { billingMode: 'hanging' }, path });
     await advanceTime(20_000);
     await changeSettings(phone, { billingMode: 'succeed' });
@@ -87,7 +87,7 @@ describe('with the offer shown', () => {
     expect(readStoredState(phone).entitlement.status).toBe('free');
   });
 
-  test('a restore without a subscription says so', async () => {
+  test('a restore without a subscription shows "Nothing to restore"', async () => {
     await pressButton('Restore purchases');
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
   });

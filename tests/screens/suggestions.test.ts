@@ -16,7 +16,7 @@ test('typing narrows the suggestions', async () => {
   expect(screen.queryByText('Toilet kit')).toBeNull();
 });
 
-test('a preset that duplicates an item is not suggested', () => {
+test('a preset that duplicates an item is not suggested before typing', () => {
   expect(screen.queryByText('Water 2 L')).toBeNull();
 });
 
@@ -50,9 +50,35 @@ test('an existing item gets another lot', async () => {
   ]);
 });
 
-test('closing after choosing a suggestion asks first', async () => {
+test('closing after choosing a suggestion requests confirmation', async () => {
   await pressButton('Toilet kit');
   await pressButton('Close');
 
   expect(phone.confirmationRequests).toMatchObject([{ title: 'Discard your changes?' }]);
+});
+
+test('the name of a selected existing item is read-only', async () => {
+  await pressButton('Add to Water 2L');
+
+  expect(screen.getByLabelText('Name')).toHaveProp('readOnly', true);
+});
+
+test('deselecting an existing item starts a new item', async () => {
+  await pressButton('Add to Water 2L');
+  await pressButton('Choose another item');
+
+  expect(screen.getByRole('heading', { name: 'Add item' })).toBeOnTheScreen();
+});
+
+test('a preset keeps a quantity that the user typed', async () => {
+  await fillField('Quantity', '40');
+  await pressButton('Pack rice');
+
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('40');
+});
+
+test('a synonym finds its preset', async () => {
+  await fillField('Name', 'torch');
+
+  expect(getButton('Flashlight')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { MascotFigure, type MascotMood } from './Mascot';
 import { OUTLINE, PALETTE } from './palette';
 import {
   BASKET,
+  CHECKED_BASKET,
   ENVELOPE,
   HOUSE,
   MAGNIFIER,
@@ -17,7 +18,8 @@ const BACKDROP_OPACITY = 0.16;
 
 const SCENES = {
   shelf: <MascotWithObject object={SHELF} mood="neutral" />,
-  basket: <MascotWithObject object={BASKET} mood="happy" />,
+  basket: <MascotWithObject object={BASKET} mood="neutral" />,
+  checkedBasket: <MascotWithObject object={CHECKED_BASKET} mood="happy" />,
   search: <MascotWithObject object={MAGNIFIER} mood="worried" />,
   warning: <MascotWithObject object={WARNING_SIGN} mood="worried" />,
   recovery: <MascotWithObject object={SEALED_BOXES} mood="neutral" />,

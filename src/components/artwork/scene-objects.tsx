@@ -45,6 +45,12 @@ export const BASKET = (
     <Path d="M50 144h128l-13 64q-2 8-10 8H73q-8 0-10-8z" fill={PALETTE.mint} />
     <Rect x={42} y={132} width={144} height={16} rx={8} fill={PALETTE.highlight} />
     <Path d="m81 166 3 32M103 166l1 32M125 166l-1 32M147 166l-3 32" />
+  </>
+);
+
+export const CHECKED_BASKET = (
+  <>
+    {BASKET}
     {CHECK_MARK}
   </>
 );

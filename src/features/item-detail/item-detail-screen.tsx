@@ -1,6 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +13,12 @@ import { ScreenLayout } from '@/components/ScreenLayout';
 import { StackHeader } from '@/components/StackHeader';
 import { UsedSheet } from '@/components/UsedSheet';
 import type { Item } from '@/domain/item';
+import { findOpenEntry } from '@/domain/restock';
 import { isUsedUp } from '@/domain/stock-list';
 import { useDeleteConfirmation } from '@/services/use-delete-confirmation';
 import { useCloseScreen } from '@/shared/use-close-screen';
 import { useGuardedAction } from '@/shared/use-guarded-action';
-import { useActions, useItem } from '@/store/store-context';
+import { useActions, useAppState, useItem } from '@/store/store-context';
 import { DetailsCard } from './details-card';
 import { ItemHeading } from './item-heading';
 import { LotsCard } from './lots-card';
@@ -35,6 +37,11 @@ function ItemDetail({ item }: { item: Item }): ReactNode {
   const closeScreen = useCloseScreen();
   const confirmDelete = useDeleteConfirmation();
   const [isUsedSheetOpen, setIsUsedSheetOpen] = useState(false);
+  const openEntry = useAppState((state) => findOpenEntry(state.stored.stockpile, item.id));
+
+  function openEditor(addedStock?: { quantity: string }): void {
+    router.navigate({ pathname: '/item-editor', params: { itemId: item.id, ...addedStock } });
+  }
 
   const deleteItem = useGuardedAction(async () => {
     if (!(await confirmDelete(item))) return false;
@@ -57,11 +64,16 @@ function ItemDetail({ item }: { item: Item }): ReactNode {
             icon={Pencil}
             label={t('detail.edit')}
             flexGrow={1}
-            onPress={() =>
-              router.navigate({ pathname: '/item-editor', params: { itemId: item.id } })
-            }
+            onPress={() => openEditor()}
           />
-          {!isUsedUp(item) && (
+          {isUsedUp(item) ? (
+            <Button
+              icon={Plus}
+              label={t('detail.addStock')}
+              flexGrow={12}
+              onPress={() => openEditor({ quantity: String(openEntry?.quantityToBuy ?? 1) })}
+            />
+          ) : (
             <Button
               icon={CircleMinus}
               label={t('common.used')}

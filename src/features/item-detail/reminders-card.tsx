@@ -19,11 +19,11 @@ import { useActions, useAppState } from '@/store/store-context';
 export function RemindersCard({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatQuantity } = useFormatters();
-  const { getNow, platform } = useServices();
+  const { platform } = useServices();
   const { changePermission } = useActions();
   const stored = useAppState((state) => state.stored);
   const permissionStatus = useAppState(selectPermissionStatus);
-  const now = getNow();
+  const now = useAppState((state) => state.refreshedAt);
   const reminders = listItemReminders(item, buildDeviceReminderPlan(stored, platform, now), now);
 
   if (reminders.length === 0) {

@@ -17,9 +17,13 @@ export function CategoryField(): ReactNode {
   const chipWidth = useIsStacked() ? '45%' : '30%';
 
   function selectCategory(category: Category): void {
+    if (category === selectedCategory) return;
     // A unit that the user chose is kept.
-    if (getValues('unit') === DEFAULT_UNITS[selectedCategory])
+    if (getValues('unit') === DEFAULT_UNITS[selectedCategory]) {
       setValue('unit', DEFAULT_UNITS[category]);
+    }
+    // Litres, meals and uses are not interchangeable.
+    setValue('unitAmount', '');
     onChange(category);
   }
 

@@ -6,6 +6,7 @@ import {
   applyPreset,
   createDraftFromItem,
   EMPTY_ITEM_DRAFT,
+  EMPTY_LOT_DRAFT,
   type ItemDraft,
 } from './item-form';
 
@@ -43,7 +44,7 @@ export function resolveEditorSetup(
   if (!knownPresetId) return { mode: 'add', source: null, draft: EMPTY_ITEM_DRAFT };
   const source: DraftSource = {
     kind: 'preset',
-    name: t(`presets.${knownPresetId}`),
+    name: t(`presets.${knownPresetId}.name`),
     preset: PRESETS[knownPresetId],
   };
   return {
@@ -53,8 +54,16 @@ export function resolveEditorSetup(
   };
 }
 
-export function applySource(draft: ItemDraft, source: DraftSource): ItemDraft {
-  return source.kind === 'item'
-    ? applyExistingItem(draft, source.item)
-    : applyPreset(draft, source.preset, source.name);
+export function applySource(
+  draft: ItemDraft,
+  source: DraftSource,
+  previousSource?: DraftSource | null,
+): ItemDraft {
+  if (source.kind === 'item') return applyExistingItem(draft, source.item);
+  const prefilledQuantity =
+    previousSource?.kind === 'preset'
+      ? String(previousSource.preset.quantity)
+      : EMPTY_LOT_DRAFT.quantity;
+  const hasOwnQuantity = draft.lots[0]?.quantity !== prefilledQuantity;
+  return applyPreset(draft, source.preset, source.name, hasOwnQuantity);
 }

@@ -15,10 +15,18 @@ import { useItemEditor } from './use-item-editor';
 
 export function ItemEditor({ setup }: { setup: EditorSetup }): ReactNode {
   const { t } = useTranslation();
-  const { form, source, editedItem, draftIndex, selectSource, saveItem, deleteItem } =
-    useItemEditor(setup);
+  const {
+    form,
+    source,
+    editedItem,
+    draftIndex,
+    selectSource,
+    startNewDraft,
+    saveItem,
+    deleteItem,
+  } = useItemEditor(setup);
   const title = editedItem
-    ? t('editor.editTitle', { name: editedItem.name })
+    ? t(setup.mode === 'edit' ? 'editor.editTitle' : 'editor.addToItem', { name: editedItem.name })
     : t('editor.addTitle');
 
   return (
@@ -43,11 +51,14 @@ export function ItemEditor({ setup }: { setup: EditorSetup }): ReactNode {
           </ButtonRow>
         }
       >
-        <NameField source={source} onSelectSource={selectSource} />
-        <CategoryField />
-        <LotFields
-          shelfLifeMonths={source?.kind === 'preset' ? source.preset.shelfLifeMonths : null}
+        <NameField
+          source={source}
+          isLocked={setup.mode === 'add' && editedItem !== undefined}
+          onSelectSource={selectSource}
+          onClear={startNewDraft}
         />
+        <CategoryField />
+        <LotFields preset={source?.kind === 'preset' ? source.preset : null} />
         <LocationField />
         <NoteField />
       </ScreenLayout>

@@ -105,8 +105,13 @@ export function applyExistingItem(draft: ItemDraft, item: Item): ItemDraft {
   return { ...itemDraft, lots: [...itemDraft.lots, ...draft.lots], note: item.note || draft.note };
 }
 
-/** Fills the product fields of `draft`. The expiry stays as it is. */
-export function applyPreset(draft: ItemDraft, preset: Preset, name: string): ItemDraft {
+/** Fills the product fields of `draft`. The expiry and a quantity that the user set are kept. */
+export function applyPreset(
+  draft: ItemDraft,
+  preset: Preset,
+  name: string,
+  hasOwnQuantity: boolean,
+): ItemDraft {
   const [firstLot = EMPTY_LOT_DRAFT, ...otherLots] = draft.lots;
   return {
     ...draft,
@@ -114,7 +119,10 @@ export function applyPreset(draft: ItemDraft, preset: Preset, name: string): Ite
     category: preset.category,
     unit: preset.unit,
     unitAmount: formatUnitAmount(preset.unitAmount, preset.category),
-    lots: [{ ...firstLot, quantity: String(preset.quantity) }, ...otherLots],
+    lots: [
+      { ...firstLot, quantity: hasOwnQuantity ? firstLot.quantity : String(preset.quantity) },
+      ...otherLots,
+    ],
   };
 }
 

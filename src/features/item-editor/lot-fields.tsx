@@ -7,21 +7,23 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
-import { Typography } from '@/components/Typography';
 import { isSupplyCategory } from '@/domain/item';
+import type { Preset } from '@/domain/presets';
 import { spacing } from '@/shared/theme';
 import { EMPTY_LOT_DRAFT, type ItemDraft } from './item-form';
 import { LotExpiryField, LotQuantityField } from './lot-inputs';
+import { LotTitle } from './lot-title';
 import { UnitAmountField } from './unit-amount-field';
 import { UnitField } from './unit-field';
 
 /** Quantities and dates, with the unit fields between them. Several lots each get a card. */
-export function LotFields({ shelfLifeMonths }: { shelfLifeMonths: number | null }): ReactNode {
+export function LotFields({ preset }: { preset: Preset | null }): ReactNode {
   const { t } = useTranslation();
   const { fields: lots, append, remove } = useFieldArray<ItemDraft>({ name: 'lots' });
   const [category, unit] = useWatch<ItemDraft, ['category', 'unit']>({
     name: ['category', 'unit'],
   });
+  const shelfLifeMonths = preset?.category === category ? preset.shelfLifeMonths : null;
   const soleLot = lots.length === 1 ? lots[0] : undefined;
 
   return (
@@ -43,9 +45,7 @@ export function LotFields({ shelfLifeMonths }: { shelfLifeMonths: number | null 
         lots.map((lot, lotIndex) => (
           <Card key={lot.id} layout="padded">
             <View style={styles.cardHeader}>
-              <Typography role="heading" variant="bodyBold">
-                {t(lotIndex === 0 ? 'editor.firstLot' : 'editor.laterLot')}
-              </Typography>
+              <LotTitle lotIndex={lotIndex} />
               <IconButton
                 icon={Trash}
                 accessibilityLabel={t('editor.removeLot', { number: lotIndex + 1 })}

@@ -1,9 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CATEGORY_STYLES } from '@/components/CategoryTile';
 import { Chip } from '@/components/Chip';
 import { ChipScroller } from '@/components/ChipScroller';
+import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
 import { joinFacts } from '@/shared/i18n/formatters';
 import { useAppState } from '@/store/store-context';
@@ -13,10 +15,18 @@ import { useItemField } from './use-item-field';
 
 interface NameFieldProps {
   source: DraftSource | null;
+  /** Set while stock is added to an existing item, which a new name would rename. */
+  isLocked: boolean;
   onSelectSource: (source: DraftSource) => void;
+  onClear: () => void;
 }
 
-export function NameField({ source, onSelectSource }: NameFieldProps): ReactNode {
+export function NameField({
+  source,
+  isLocked,
+  onSelectSource,
+  onClear,
+}: NameFieldProps): ReactNode {
   const { t } = useTranslation();
   const { ref, value, error, onChange } = useItemField('name');
   const hasSuggestions = source === null || (source.kind === 'preset' && source.name !== value);
@@ -29,7 +39,13 @@ export function NameField({ source, onSelectSource }: NameFieldProps): ReactNode
         value={value}
         error={error}
         autoFocus={source === null}
+        readOnly={isLocked}
         onChangeText={onChange}
+        trailing={
+          isLocked && (
+            <IconButton icon={X} accessibilityLabel={t('editor.clearItem')} onPress={onClear} />
+          )
+        }
       />
       {hasSuggestions && <SuggestionChips query={value} onSelect={onSelectSource} />}
     </>

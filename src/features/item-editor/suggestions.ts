@@ -10,26 +10,29 @@ const MAX_ITEM_SUGGESTIONS = 8;
 interface IndexedSuggestion {
   source: DraftSource;
   searchText: string;
+  /** A preset that duplicates an item is offered only after typing, for a second location. */
+  needsQuery?: boolean;
 }
 
-/** Lists the user's items, latest first, and the presets that none of them duplicates. */
+/** Lists the user's items, latest first, and then the presets. */
 export function indexSuggestions(items: readonly Item[], t: TFunction): IndexedSuggestion[] {
-  const indexSource = (source: DraftSource): IndexedSuggestion => ({
-    source,
-    searchText: buildSearchText(source.name),
-  });
-
   const itemSuggestions = [...items]
     .sort((left, right) => compareStrings(right.updatedAt, left.updatedAt))
-    .map((item) => indexSource({ kind: 'item', name: item.name, item }));
+    .map((item): IndexedSuggestion => ({
+      source: { kind: 'item', name: item.name, item },
+      searchText: buildSearchText(item.name),
+    }));
   const ownedNames = new Set(itemSuggestions.map(({ searchText }) => searchText));
-  const presetSuggestions = PRESET_IDS.map((id) =>
-    indexSource({ kind: 'preset', name: t(`presets.${id}`), preset: PRESETS[id] }),
-  );
-  return [
-    ...itemSuggestions,
-    ...presetSuggestions.filter(({ searchText }) => !ownedNames.has(searchText)),
-  ];
+
+  const presetSuggestions = PRESET_IDS.map((id): IndexedSuggestion => {
+    const name = t(`presets.${id}.name`);
+    return {
+      source: { kind: 'preset', name, preset: PRESETS[id] },
+      searchText: buildSearchText(name, t(`presets.${id}.keywords`)),
+      needsQuery: ownedNames.has(buildSearchText(name)),
+    };
+  });
+  return [...itemSuggestions, ...presetSuggestions];
 }
 
 /** Alternates matching items and presets, so that both kinds are visible without scrolling. */
@@ -39,7 +42,7 @@ export function findSuggestions(
 ): DraftSource[] {
   const matchesQuery = createSearchMatcher(query);
   const sources = suggestions
-    .filter(({ searchText }) => matchesQuery(searchText))
+    .filter(({ searchText, needsQuery }) => (query === '' ? !needsQuery : matchesQuery(searchText)))
     .map(({ source }) => source);
   const items = sources.filter(({ kind }) => kind === 'item').slice(0, MAX_ITEM_SUGGESTIONS);
   const presets = sources.filter(({ kind }) => kind === 'preset');

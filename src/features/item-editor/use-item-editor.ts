@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn, useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { Item, ItemFields } from '@/domain/item';
@@ -20,9 +20,10 @@ interface ItemEditorController {
   source: DraftSource | null;
   /** The stored item that saving updates. Without one, saving adds an item. */
   editedItem: Item | undefined;
-  /** Increases each time "Save and add next" starts a new draft. */
+  /** Increases with each new draft. */
   draftIndex: number;
   selectSource: (source: DraftSource) => void;
+  startNewDraft: () => void;
   saveItem: (nextStep: NextStep) => Promise<void>;
   deleteItem: () => Promise<void>;
 }
@@ -43,31 +44,40 @@ export function useItemEditor(setup: EditorSetup): ItemEditorController {
   const { isDirty } = useFormState({ control: form.control });
   const disableDiscardGuard = useDiscardGuard(isDirty);
 
+  // An Undo of an earlier change would make the draft stale.
+  useEffect(() => actions.clearNotice(), [actions]);
+
+  function startNewDraft(location = ''): void {
+    setSource(null);
+    setDraftIndex(draftIndex + 1);
+    form.reset({ ...EMPTY_ITEM_DRAFT, location });
+  }
+
   function selectSource(selectedSource: DraftSource): void {
     Keyboard.dismiss();
     setSource(selectedSource);
-    form.reset(applySource(form.getValues(), selectedSource), { keepDefaultValues: true });
+    form.reset(applySource(form.getValues(), selectedSource, source), { keepDefaultValues: true });
   }
 
   function storeFields(fields: ItemFields): boolean {
     const result = editedItem ? actions.editItem(editedItem, fields) : actions.addItem(fields);
-    if (result === 'itemLimitReached')
+    if (result === 'itemLimitReached') {
       router.navigate({ pathname: '/paywall', params: { reason: 'addItem' } });
+    }
     if (result === 'applied') void actions.requestPermissionOnce();
     return result === 'applied';
   }
 
   const saveItem = useGuardedAction(async (nextStep: NextStep) => {
-    const isSaved = await form.handleSubmit(storeFields)();
-    if (!isSaved) return false;
+    // A blank draft that follows "Save and add next" has nothing to save, which is not an error.
+    const isBlankFollowUp = draftIndex > 0 && !isDirty;
+    if (!isBlankFollowUp && !(await form.handleSubmit(storeFields)())) return false;
     if (nextStep === 'close') {
       disableDiscardGuard();
       closeScreen();
       return true;
     }
-    setSource(null);
-    setDraftIndex(draftIndex + 1);
-    form.reset({ ...EMPTY_ITEM_DRAFT, location: form.getValues('location') });
+    startNewDraft(form.getValues('location'));
     return false;
   });
 
@@ -79,5 +89,14 @@ export function useItemEditor(setup: EditorSetup): ItemEditorController {
     return true;
   });
 
-  return { form, source, editedItem, draftIndex, selectSource, saveItem, deleteItem };
+  return {
+    form,
+    source,
+    editedItem,
+    draftIndex,
+    selectSource,
+    startNewDraft,
+    saveItem,
+    deleteItem,
+  };
 }

@@ -35,7 +35,7 @@ export function PaywallScreen(): ReactNode {
 
   const resumeBlockedAction = useEffectEvent(() => {
     closeScreen();
-    showNotice(t('premium.unlocked'));
+    showNotice(t(reason === 'import' ? 'premium.resumeImport' : 'premium.resumeAddItem'));
   });
   useEffect(() => {
     if (isLimitLifted) resumeBlockedAction();
@@ -47,6 +47,7 @@ export function PaywallScreen(): ReactNode {
     t(`premium.statuses.${status}`),
     t('premium.usage', { itemCount, limit: FREE_ITEM_LIMIT }),
   );
+  const banner = state.failure && <PaywallBanner failure={state.failure} />;
   const controls = <PurchaseControls paywall={paywall} />;
   return (
     <ScreenLayout
@@ -61,6 +62,7 @@ export function PaywallScreen(): ReactNode {
       />
       {/* A failure takes the space of the benefits, so that it shows without scrolling. */}
       {!(state.kind === 'offer' && state.failure) && <BenefitList />}
+      {!isStacked && banner}
       {state.kind === 'loading' && <PlanPlaceholders />}
       {state.kind === 'offer' && (
         <PlanOptions
@@ -70,7 +72,7 @@ export function PaywallScreen(): ReactNode {
           onSelect={paywall.selectPlan}
         />
       )}
-      {state.failure && <PaywallBanner failure={state.failure} />}
+      {isStacked && banner}
       {isStacked && controls}
     </ScreenLayout>
   );

@@ -9,7 +9,7 @@ interface PaywallInput {
   offersResult: OffersResult | null;
   selectedPlan: Plan;
   isOnline: boolean;
-  /** The failure of the user's last purchase, restore or manage request. */
+  /** The failure of the user's last purchase or restore. */
   lastFailure: BillingFailure | null;
 }
 
@@ -28,8 +28,9 @@ export function getPaywallState({
   if (hasPremium(entitlement)) return { kind: 'subscribed', failure: null };
   if (!isOnline) return { kind: 'unavailable', failure: 'network' };
   if (offersResult === null) return { kind: 'loading', failure: lastFailure };
-  if (!offersResult.ok)
+  if (!offersResult.ok) {
     return { kind: 'unavailable', failure: lastFailure ?? offersResult.errorCode };
+  }
 
   const { offers } = offersResult;
   const selectedOffer = offers.find((offer) => offer.plan === selectedPlan);

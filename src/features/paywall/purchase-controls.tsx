@@ -37,8 +37,9 @@ function PrimaryButton({ paywall }: { paywall: PaywallController }): ReactNode {
       />
     );
   }
-  if (state.kind !== 'offer')
+  if (state.kind !== 'offer') {
     return <Button label={t('common.retry')} isDisabled={!isOnline} onPress={reloadOffers} />;
+  }
   return (
     <Button
       label={t(state.selectedOffer.isTrialEligible ? 'premium.startTrial' : 'premium.subscribe')}

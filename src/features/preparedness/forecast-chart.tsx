@@ -51,6 +51,9 @@ export function ForecastChart({ points, targetDays }: ForecastChartProps): React
           </Svg>
         </View>
       </View>
+      <Typography variant="caption" tone="textSecondary" isDense style={styles.monthAxis}>
+        {t('forecast.monthAxis')}
+      </Typography>
       {points.map(({ date, coverageDays }, index) => (
         <View key={date} style={styles.column}>
           {coverageDays !== points[index - 1]?.coverageDays && (
@@ -97,6 +100,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   targetLabel: { width: AXIS_WIDTH },
+  monthAxis: { position: 'absolute', left: 0, bottom: 0 },
   targetLine: { flex: 1 },
   column: { flex: 1, alignItems: 'center' },
   // The labels are wider than their column, so that a long number does not wrap.

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { ExpiryInput } from '@/components/ExpiryInput';
 import { ModalSheet } from '@/components/ModalSheet';
 import { NumberStepper } from '@/components/NumberStepper';
+import { SheetHeader } from '@/components/SheetHeader';
 import { createExpiryInputSchema, type ExpiryDraft } from '@/domain/input-schemas';
 import { getExpiredLots, getUnexpiredLots, MAX_QUANTITY, sumQuantities } from '@/domain/lots';
 import { parseIntegerInput } from '@/domain/number-input';
@@ -13,6 +14,7 @@ import { joinFacts } from '@/shared/i18n/formatters';
 import { useFormatters } from '@/shared/i18n/localization-context';
 import { useGuardedAction } from '@/shared/use-guarded-action';
 import { useActions, useAppState } from '@/store/store-context';
+import { useItemTitle } from '@/store/use-item-title';
 import { OlderLotsSwitch } from './older-lots-switch';
 
 const TOTAL_RANGE = { min: 1, max: MAX_QUANTITY };
@@ -21,10 +23,19 @@ interface BoughtSheetProps extends RestockListRow {
   onClose: () => void;
 }
 
-export function BoughtSheet({ item, entry, onClose }: BoughtSheetProps): ReactNode {
+export function BoughtSheet(props: BoughtSheetProps): ReactNode {
+  return (
+    <ModalSheet onClose={props.onClose}>
+      <BoughtForm {...props} />
+    </ModalSheet>
+  );
+}
+
+function BoughtForm({ item, entry, onClose }: BoughtSheetProps): ReactNode {
   const { t } = useTranslation();
   const { dateOrder } = useFormatters();
   const { recordPurchase } = useActions();
+  const title = useItemTitle(item);
   const today = useAppState((state) => state.today);
   const olderLots = getUnexpiredLots(item.lots, today);
   const olderQuantity = sumQuantities(olderLots);
@@ -59,12 +70,13 @@ export function BoughtSheet({ item, entry, onClose }: BoughtSheetProps): ReactNo
   );
 
   return (
-    <ModalSheet
-      title={t('restock.boughtItem', { name: item.name })}
-      subtitle={subtitle}
-      category={item.category}
-      onClose={onClose}
-    >
+    <>
+      <SheetHeader
+        title={t('restock.boughtItem', { name: title })}
+        subtitle={subtitle}
+        category={item.category}
+        onClose={onClose}
+      />
       <NumberStepper
         label={t('boughtSheet.quantity')}
         value={totalText}
@@ -98,6 +110,6 @@ export function BoughtSheet({ item, entry, onClose }: BoughtSheetProps): ReactNo
         label={t(isReplacing ? 'boughtSheet.replace' : 'common.confirm')}
         onPress={confirmPurchase}
       />
-    </ModalSheet>
+    </>
   );
 }

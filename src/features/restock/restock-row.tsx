@@ -13,6 +13,7 @@ import { useFormatters } from '@/shared/i18n/localization-context';
 import { useHasLargeText } from '@/shared/text-scale';
 import { spacing } from '@/shared/theme';
 import { useActions } from '@/store/store-context';
+import { useItemTitle } from '@/store/use-item-title';
 import { RowButton } from './row-button';
 
 interface RestockRowProps extends RestockListRow {
@@ -23,6 +24,7 @@ export function RestockRow({ item, entry, onMarkBought }: RestockRowProps): Reac
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const { dismissRestockEntry } = useActions();
+  const title = useItemTitle(item);
   const router = useRouter();
   const hasLargeText = useHasLargeText();
   const reasonText = t(`restock.reasons.${entry.reason}`);
@@ -32,7 +34,7 @@ export function RestockRow({ item, entry, onMarkBought }: RestockRowProps): Reac
 
   return (
     <SwipeableRow
-      accessibilityLabel={[item.name, reasonText, quantityText].join(t('common.listSeparator'))}
+      accessibilityLabel={[title, reasonText, quantityText].join(t('common.listSeparator'))}
       action={{
         label: t('restock.dismiss'),
         icon: X,
@@ -44,13 +46,13 @@ export function RestockRow({ item, entry, onMarkBought }: RestockRowProps): Reac
         <RowButton
           icon={Check}
           label={t('restock.bought')}
-          accessibilityLabel={t('restock.boughtItem', { name: item.name })}
+          accessibilityLabel={t('restock.boughtItem', { name: title })}
           onPress={() => onMarkBought({ item, entry })}
         />
       }
       onPress={() => router.navigate({ pathname: '/item', params: { itemId: item.id } })}
     >
-      <ItemSummary category={item.category} title={item.name}>
+      <ItemSummary category={item.category} title={title}>
         <View style={styles.details}>
           <Badge label={reasonText} tone={entry.reason === 'expired' ? 'expired' : 'neutral'} />
           <Typography variant="small" tone="textSecondary">

@@ -75,7 +75,7 @@ export function RestockScreen(): ReactNode {
       ) : (
         <>
           <EmptyState
-            scene="basket"
+            scene={hasShortfalls ? 'basket' : 'checkedBasket'}
             title={t('restock.emptyTitle')}
             message={t('restock.emptyMessage')}
             isCompact={hasShortfalls}

@@ -12,7 +12,7 @@ export function describeProduct(
 ): ProductText {
   const presetId = STARTER_PRESET_IDS[category];
   return {
-    name: item?.name ?? t(`presets.${presetId}`),
+    name: item?.name ?? t(`presets.${presetId}.name`),
     quantity: formatters.formatQuantity(quantity, (item ?? PRESETS[presetId]).unit),
   };
 }

@@ -10,6 +10,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { ModalSheet } from '@/components/ModalSheet';
+import { SheetHeader } from '@/components/SheetHeader';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Typography } from '@/components/Typography';
 import { useServices } from '@/services/services-context';
@@ -65,7 +66,8 @@ function UnusedAppSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { openSystemSettings } = useActions();
   return (
-    <ModalSheet title={t('settings.unusedApp.row')} onClose={onClose}>
+    <ModalSheet onClose={onClose}>
+      <SheetHeader title={t('settings.unusedApp.row')} onClose={onClose} />
       <Typography tone="textSecondary">{t('settings.unusedApp.message')}</Typography>
       <Card>
         <ListRow icon={Settings} title={t('settings.unusedApp.openStep')} />

@@ -1,5 +1,12 @@
 import { DEFAULT_HOUSEHOLD } from '@/domain/household';
-import { createItem, ENGLISH, FAMILY_OF_FOUR, JAPANESE, TODAY } from '../../../tests/factories';
+import {
+  createItem,
+  createItems,
+  ENGLISH,
+  FAMILY_OF_FOUR,
+  JAPANESE,
+  TODAY,
+} from '../../../tests/factories';
 import { buildPrintPage } from './print-page';
 
 function buildPage(items, overrides) {
@@ -39,4 +46,13 @@ test('uses the language of the localization', () => {
   expect(buildPage([createItem()], { localization: JAPANESE })).toMatch(
     /わが家の防災備蓄.*6本.*2028年1月8日/s,
   );
+});
+
+test.each([1, 50, 120, 500])('lists each of %i items once', (itemCount) => {
+  const items = createItems(itemCount);
+  expect(
+    buildPage(items)
+      .match(/Item \d+/g)
+      .sort(),
+  ).toEqual(items.map((item) => item.name).sort());
 });

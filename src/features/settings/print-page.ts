@@ -9,11 +9,8 @@ import { sortItems } from '@/domain/stock-list';
 import { joinFacts } from '@/shared/i18n/formatters';
 import type { Localization } from '@/shared/i18n/localization';
 import { describeMeter } from '@/shared/i18n/meter-text';
+import { buildPrintLayout } from './print-layout';
 import { PRINT_STYLES } from './print-styles';
-
-// The numbers of lots that fit on one page in each layout. More lots get three columns.
-const MAX_SINGLE_COLUMN_LOTS = 28;
-const MAX_TWO_COLUMN_LOTS = 64;
 
 interface PrintInput {
   items: readonly Item[];
@@ -27,6 +24,8 @@ export function buildPrintPage(input: PrintInput): string {
   const { items, household, today, localization } = input;
   const { t, formatters, language } = localization;
   const meters = Object.values(computeSupplyMeters(items, household, today));
+  const orderedItems = groupItemsByLocation(sortItems(items)).flatMap((group) => group.items);
+  const { columns, columnsPerPage } = buildPrintLayout(orderedItems);
   const summary = joinFacts(
     t('common.items', { count: items.length }),
     household.configured && t('common.people', { count: household.members }),
@@ -37,20 +36,18 @@ export function buildPrintPage(input: PrintInput): string {
   return `<!doctype html>
 <html lang="${language}">
 <head><meta charset="utf-8"><title>${t('print.title')}</title><style>${PRINT_STYLES}</style></head>
-<body class="${getLayoutClass(items)}">
+<body class="columns-${columnsPerPage}">
 <header><h1>${t('print.title')}</h1><span class="secondary">${summary}</span></header>
 <div class="meters">${meters.map((meter) => renderMeter(meter, input)).join('')}</div>
-<main>${groupItemsByLocation(sortItems(items))
-    .map((group) => renderGroup(group, input))
-    .join('')}</main>
+<main>${columns.map((column) => renderColumn(column, input)).join('')}</main>
 </body>
 </html>`;
 }
 
-function getLayoutClass(items: readonly Item[]): string {
-  const lotCount = items.reduce((count, item) => count + item.lots.length, 0);
-  if (lotCount <= MAX_SINGLE_COLUMN_LOTS) return '';
-  return lotCount <= MAX_TWO_COLUMN_LOTS ? 'two-columns' : 'three-columns';
+/** A location that continues from the previous column repeats its heading. */
+function renderColumn(items: readonly Item[], input: PrintInput): string {
+  const groups = groupItemsByLocation(items).map((group) => renderGroup(group, input));
+  return `<div class="column">${groups.join('')}</div>`;
 }
 
 /** Without a household there is no target, so only the amount held is shown. */

@@ -10,6 +10,7 @@ import { StackHeader } from '@/components/StackHeader';
 import { canAddItems, FREE_ITEM_LIMIT } from '@/domain/entitlement';
 import { buildMergePlan, countSelectedRows } from '@/domain/merge-plan';
 import type { SharePayload } from '@/domain/share-payload';
+import { useBackButton } from '@/shared/use-back-button';
 import { useActions, useAppState } from '@/store/store-context';
 import { type ImportCounts, ImportDone, NothingToChange } from './import-outcomes';
 import { MergeList } from './merge-list';
@@ -27,6 +28,7 @@ export function ImportReview({ payload, onCancel }: ImportReviewProps): ReactNod
   const today = useAppState((state) => state.today);
   const [excludedIds, setExcludedIds] = useState<ReadonlySet<string>>(new Set());
   const [importedCounts, setImportedCounts] = useState<ImportCounts | null>(null);
+  useBackButton(importedCounts === null, onCancel);
 
   const mergePlan = useMemo(
     () => buildMergePlan(stockpile, payload, today),
@@ -35,21 +37,23 @@ export function ImportReview({ payload, onCancel }: ImportReviewProps): ReactNod
   const selection = { mergePlan, excludedIds };
   const addedCount = countSelectedRows(selection, 'new');
   const updatedCount = countSelectedRows(selection, 'changed');
-  const newCount = mergePlan.rows.filter((row) => row.kind === 'new').length;
+  const hasSelection = addedCount + updatedCount > 0;
+  const newIds = mergePlan.rows.filter((row) => row.kind === 'new').map((row) => row.incoming.id);
+  const newCount = newIds.length;
   const summary = t('import.summary', { newCount, matchedCount: mergePlan.rows.length - newCount });
 
   function confirmImport(): void {
     const result = actions.importItems(selection);
-    if (result === 'itemLimitReached')
+    if (result === 'itemLimitReached') {
       router.navigate({ pathname: '/paywall', params: { reason: 'import' } });
+    }
     if (result !== 'applied') return;
     setImportedCounts({ addedCount, updatedCount });
     void actions.requestPermissionOnce();
   }
 
   // After Undo the plan has selected changes again, which brings the preview back.
-  if (importedCounts && addedCount + updatedCount === 0)
-    return <ImportDone counts={importedCounts} />;
+  if (importedCounts && !hasSelection) return <ImportDone counts={importedCounts} />;
 
   if (mergePlan.rows.every((row) => row.kind === 'unchanged')) {
     // Applying the plan changes no value, but items that matched by key take the incoming ids.
@@ -63,7 +67,12 @@ export function ImportReview({ payload, onCancel }: ImportReviewProps): ReactNod
       footer={
         <ButtonRow>
           <Button variant="outlined" label={t('common.cancel')} onPress={onCancel} />
-          <Button label={t('common.confirm')} flexGrow={1} onPress={confirmImport} />
+          <Button
+            label={t('common.confirm')}
+            flexGrow={1}
+            isDisabled={!hasSelection}
+            onPress={confirmImport}
+          />
         </ButtonRow>
       }
     >
@@ -77,6 +86,10 @@ export function ImportReview({ payload, onCancel }: ImportReviewProps): ReactNod
           <Banner
             tone="warning"
             title={t('import.limitTitle')}
+            action={{
+              label: t('import.uncheckNew'),
+              onPress: () => setExcludedIds(new Set([...excludedIds, ...newIds])),
+            }}
             message={t('import.limitMessage', {
               itemCount: stockpile.items.length + addedCount,
               limit: FREE_ITEM_LIMIT,

@@ -8,6 +8,7 @@ import { Typography } from '@/components/Typography';
 import type { MergeRow } from '@/domain/merge-plan';
 import { useLocalization } from '@/shared/i18n/localization-context';
 import { spacing, useColors } from '@/shared/theme';
+import { useItemTitle } from '@/store/use-item-title';
 import { describeMergeRow } from './merge-row-text';
 
 interface MergeListRowProps {
@@ -19,10 +20,11 @@ interface MergeListRowProps {
 export function MergeListRow({ row, isSelected, onToggle }: MergeListRowProps): ReactNode {
   const colors = useColors();
   const { details, remark } = describeMergeRow(row, useLocalization());
-  const { name, category } = row.kind === 'new' ? row.incoming : row.local;
+  const item = row.kind === 'new' ? row.incoming : row.local;
+  const title = useItemTitle(item);
 
   const summary = (
-    <ItemSummary category={category} title={name}>
+    <ItemSummary category={item.category} title={row.kind === 'changed' ? title : item.name}>
       {details.map((detail) => (
         <Typography key={detail} variant="small" tone="textSecondary">
           {detail}

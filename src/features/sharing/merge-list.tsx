@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CardList, type CardSection } from '@/components/CardList';
 import { ListRow } from '@/components/ListRow';
 import type { MergeRow } from '@/domain/merge-plan';
+import { compareByNameAndId } from '@/domain/stock-list';
 import { MergeListRow } from './merge-list-row';
 
 const UNCHANGED_TOGGLE = 'unchanged-toggle';
@@ -23,14 +24,21 @@ export function MergeList({
 }: MergeListProps): ReactNode {
   const { t } = useTranslation();
   const [isUnchangedExpanded, setIsUnchangedExpanded] = useState(false);
-  const unchangedRows = rows.filter((row) => row.kind === 'unchanged');
+  const sortedRows = [...rows].sort((left, right) =>
+    compareByNameAndId(left.incoming, right.incoming),
+  );
+  const unchangedRows = sortedRows.filter((row) => row.kind === 'unchanged');
 
   const sections: CardSection<MergeRow | typeof UNCHANGED_TOGGLE>[] = [
-    { outerTitle: t('import.newSection'), rows: rows.filter((row) => row.kind === 'new') },
-    { outerTitle: t('import.changedSection'), rows: rows.filter((row) => row.kind === 'changed') },
+    { outerTitle: t('import.newSection'), rows: sortedRows.filter((row) => row.kind === 'new') },
+    {
+      outerTitle: t('import.changedSection'),
+      rows: sortedRows.filter((row) => row.kind === 'changed'),
+    },
   ];
-  if (unchangedRows.length > 0)
+  if (unchangedRows.length > 0) {
     sections.push({ rows: [UNCHANGED_TOGGLE, ...(isUnchangedExpanded ? unchangedRows : [])] });
+  }
 
   function toggleRow(incomingId: string): void {
     const nextIds = new Set(excludedIds);

@@ -1,5 +1,5 @@
 import { isSupplyCategory } from '@/domain/item';
-import { compareExpiries, getEarliestExpiry, sumQuantities } from '@/domain/lots';
+import { compareExpiries, getEarliestExpiry, normalizeLots, sumQuantities } from '@/domain/lots';
 import type { MatchedRow, MergeRow } from '@/domain/merge-plan';
 import type { SharedItem } from '@/domain/share-payload';
 import { joinFacts } from '@/shared/i18n/formatters';
@@ -46,10 +46,9 @@ function describeStock({ lots, unit, location }: SharedItem, { formatters }: Loc
   );
 }
 
-function listStockChanges(
-  { local, incoming }: MatchedRow,
-  { t, formatters }: Localization,
-): string[] {
+function listStockChanges(row: MatchedRow, localization: Localization): string[] {
+  const { local, incoming } = row;
+  const { t, formatters } = localization;
   const { formatExpiry, formatQuantity } = formatters;
   const changes: string[] = [];
 
@@ -59,26 +58,55 @@ function listStockChanges(
   if (local.unit !== incoming.unit) changes.push(t('import.change', { before, after }));
   else if (before !== after) changes.push(t('import.quantityChange', { localQuantity, after }));
 
-  const describeDates = ({ lots }: SharedItem): string =>
-    lots.length === 1 ? formatExpiry(getEarliestExpiry(lots)) : formatters.formatLots(lots);
-  const dates = { before: describeDates(local), after: describeDates(incoming) };
+  if (local.lots.length > 1 || incoming.lots.length > 1) {
+    return [...changes, ...listLotChanges(row, localization)];
+  }
+
+  const dates = {
+    before: formatExpiry(getEarliestExpiry(local.lots)),
+    after: formatExpiry(getEarliestExpiry(incoming.lots)),
+  };
   if (dates.before !== dates.after) changes.push(t('import.change', dates));
   return changes;
 }
 
-function listFieldChanges({ local, incoming }: MatchedRow, localization: Localization): string[] {
+/** Lists each date whose quantity differs. */
+function listLotChanges(
+  { local, incoming }: MatchedRow,
+  { t, formatters }: Localization,
+): string[] {
+  return normalizeLots([...local.lots, ...incoming.lots]).flatMap(({ expiry }) => {
+    const countUnits = ({ lots }: SharedItem): number =>
+      sumQuantities(lots.filter((lot) => lot.expiry === expiry));
+    const quantities = { before: countUnits(local), after: countUnits(incoming) };
+    if (quantities.before === quantities.after) return [];
+    return t('common.labeledValue', {
+      label: formatters.formatExpiry(expiry),
+      value: t('import.change', quantities),
+    });
+  });
+}
+
+function listFieldChanges(
+  { local, incoming, closesRestockEntry }: MatchedRow,
+  localization: Localization,
+): string[] {
   const { t } = localization;
   const localTexts = describeFields(local, localization);
   const incomingTexts = describeFields(incoming, localization);
-  return LABELED_FIELDS.filter((field) => local[field] !== incoming[field]).map((field) =>
-    t('common.labeledValue', {
-      label: t(`import.fields.${field}`),
-      value: t('import.change', {
-        before: localTexts[field] || t('import.emptyValue'),
-        after: incomingTexts[field] || t('import.emptyValue'),
+  // The row's remark already states that the entry closes.
+  const fields = LABELED_FIELDS.filter((field) => field !== 'usedQuantity' || !closesRestockEntry);
+  return fields
+    .filter((field) => local[field] !== incoming[field])
+    .map((field) =>
+      t('common.labeledValue', {
+        label: t(`import.fields.${field}`),
+        value: t('import.change', {
+          before: localTexts[field] || t('import.emptyValue'),
+          after: incomingTexts[field] || t('import.emptyValue'),
+        }),
       }),
-    }),
-  );
+    );
 }
 
 function describeFields(

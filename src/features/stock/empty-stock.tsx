@@ -33,7 +33,7 @@ export function EmptyStock(): ReactNode {
             <Chip
               key={presetId}
               icon={CATEGORY_STYLES[category].icon}
-              label={t(`presets.${presetId}`)}
+              label={t(`presets.${presetId}.name`)}
               flexBasis="auto"
               onPress={() => router.navigate({ pathname: '/item-editor', params: { presetId } })}
             />

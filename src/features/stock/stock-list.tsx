@@ -2,18 +2,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, type CardSection } from '@/components/CardList';
 import type { Item } from '@/domain/item';
-import { buildStockSections, isUsedUp } from '@/domain/stock-list';
+import { buildStockSections, isUsedUp, type StockFilter } from '@/domain/stock-list';
 import { useAppState } from '@/store/store-context';
 import { StockRow } from './stock-row';
 
 interface StockListProps {
   sortedItems: Item[];
+  filter: StockFilter;
   header: ReactNode;
   footer: ReactNode;
   onMarkUsed: (item: Item) => void;
 }
 
-export function StockList({ sortedItems, header, footer, onMarkUsed }: StockListProps): ReactNode {
+export function StockList({
+  sortedItems,
+  filter,
+  header,
+  footer,
+  onMarkUsed,
+}: StockListProps): ReactNode {
   const { t } = useTranslation();
   const today = useAppState((state) => state.today);
   const sections = buildStockSections(sortedItems, today).map(
@@ -31,6 +38,7 @@ export function StockList({ sortedItems, header, footer, onMarkUsed }: StockList
       renderRow={(item, { tone = 'neutral' }) => (
         <StockRow item={item} tone={tone} onMarkUsed={onMarkUsed} />
       )}
+      scrollResetKey={filter}
       header={header}
       footer={footer}
     />

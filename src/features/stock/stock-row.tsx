@@ -9,14 +9,16 @@ import { IconButton } from '@/components/IconButton';
 import { ItemSummary } from '@/components/ItemSummary';
 import { SwipeableRow } from '@/components/SwipeableRow';
 import { Typography } from '@/components/Typography';
-import type { CalendarDate } from '@/domain/calendar-date';
 import type { Item } from '@/domain/item';
-import { getEarliestExpiry, type Lot, sumQuantities } from '@/domain/lots';
-import type { Localization } from '@/shared/i18n/localization';
+import { getEarliestExpiry, sumQuantities } from '@/domain/lots';
 import { useLocalization } from '@/shared/i18n/localization-context';
 import { useIsStacked } from '@/shared/text-scale';
 import { size, spacing } from '@/shared/theme';
 import { useAppState } from '@/store/store-context';
+import { useItemTitle } from '@/store/use-item-title';
+import { describeLots, describeStatus } from './stock-row-text';
+
+const MIN_WIDTH_FOR_SIDE_BADGE = 390;
 
 interface StockRowProps {
   item: Item;
@@ -26,14 +28,15 @@ interface StockRowProps {
 
 export function StockRow({ item, tone, onMarkUsed }: StockRowProps): ReactNode {
   const localization = useLocalization();
+  const name = useItemTitle(item);
   const router = useRouter();
   const today = useAppState((state) => state.today);
-  const isStacked = useIsStacked();
+  const isStacked = useIsStacked(MIN_WIDTH_FOR_SIDE_BADGE);
 
   const { t, formatters } = localization;
-  const { name, category, lots } = item;
+  const { category, lots } = item;
   const total = { quantity: sumQuantities(lots), expiry: getEarliestExpiry(lots) };
-  const firstQuantity = sumQuantities(lots.slice(0, 1));
+  const lotSummary = lots.length > 1 && describeLots(item, today, localization);
   const isInStock = total.quantity > 0;
   const quantityText = formatters.formatQuantity(total.quantity, item.unit);
   const stockedAppearance = tone === 'neutral' ? 'tinted' : 'plain';
@@ -45,7 +48,9 @@ export function StockRow({ item, tone, onMarkUsed }: StockRowProps): ReactNode {
         name,
         category: t(`categories.${category}`),
         quantity: quantityText,
-        status: describeStatus(total, today, localization),
+        status: [describeStatus(total, today, localization), lotSummary]
+          .filter(Boolean)
+          .join(t('common.listSeparator')),
       })}
       background={isInStock ? CARD_COLORS[tone].background : 'categoryOtherContainer'}
       action={
@@ -70,36 +75,18 @@ export function StockRow({ item, tone, onMarkUsed }: StockRowProps): ReactNode {
         category={category}
         appearance={isInStock ? stockedAppearance : 'inactive'}
         title={name}
+        titleBadge={isStacked && <ExpiryBadge {...total} />}
       >
         <FactList facts={[quantityText, formatters.formatExpiry(total.expiry)]} />
-        {lots.length > 1 && (
+        {lotSummary && (
           <Typography variant="caption" tone="textSecondary">
-            {t('stock.lotSplit', { firstQuantity, laterQuantity: total.quantity - firstQuantity })}
+            {lotSummary}
           </Typography>
-        )}
-        {isStacked && (
-          <View style={styles.stackedBadge}>
-            <ExpiryBadge {...total} />
-          </View>
         )}
       </ItemSummary>
       {!isStacked && <ExpiryBadge {...total} />}
     </SwipeableRow>
   );
-}
-
-function describeStatus(
-  { quantity, expiry }: Lot,
-  today: CalendarDate,
-  { t, formatters }: Localization,
-): string {
-  if (quantity === 0) return t('expiry.usedUp');
-  if (expiry === null) return t('expiry.none');
-  if (expiry === today) return t('stock.rowStatus.today');
-  return t(expiry < today ? 'stock.rowStatus.expired' : 'stock.rowStatus.upcoming', {
-    date: formatters.formatLongDate(expiry),
-    daysLeft: formatters.formatDaysLeft(expiry, today),
-  });
 }
 
 const styles = StyleSheet.create({

@@ -8,6 +8,7 @@ import { TabHeader } from '@/components/TabHeader';
 import { UsedSheet } from '@/components/UsedSheet';
 import type { Item } from '@/domain/item';
 import { EMPTY_STOCK_FILTER, filterItems, sortItems, type StockFilter } from '@/domain/stock-list';
+import { useBackButton } from '@/shared/use-back-button';
 import { useAppState } from '@/store/store-context';
 import { AddButton } from './add-button';
 import { AdviceCard } from './advice-card';
@@ -49,6 +50,8 @@ function StockedScreen({ sortedItems }: { sortedItems: Item[] }): ReactNode {
     setIsSearching(false);
   }
 
+  useBackButton(isSearching, clearFilter);
+
   function openEditor(): void {
     // An active filter could hide the new item.
     clearFilter();
@@ -72,6 +75,7 @@ function StockedScreen({ sortedItems }: { sortedItems: Item[] }): ReactNode {
     >
       <StockList
         sortedItems={visibleItems}
+        filter={deferredFilter}
         onMarkUsed={setUsedItem}
         header={
           <>

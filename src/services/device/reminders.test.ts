@@ -2,7 +2,24 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createDeviceReminders } from './reminders';
 
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
+  PermissionStatus: { GRANTED: 'granted' },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getExpoPushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 const fireAt = new Date(2027, 5, 10, 9);
@@ -87,7 +104,7 @@ describe('on Android', () => {
     expect(channelCallIndex).toBeLessThan(promptCallIndex);
   });
 
-  test('a blocked channel is a denial that only the settings can lift', async () => {
+  test('a blocked channel is a denial without canAskAgain', async () => {
     Notifications.getNotificationChannelAsync.mockResolvedValue({
       importance: Notifications.AndroidImportance.NONE,
     });

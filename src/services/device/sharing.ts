@@ -8,6 +8,8 @@ import type { Sharing } from '../services';
 // iOS rejects with this code when the user closes the print dialog.
 const cancelledPrintSchema = z.object({ code: z.literal('ERR_PRINT_INCOMPLETE') });
 
+const IOS_PRINT_MARGINS_PT = { top: 28, right: 28, bottom: 28, left: 28 };
+
 export const deviceSharing: Sharing = {
   async shareText(text) {
     await Share.share({ message: text });
@@ -26,7 +28,7 @@ export const deviceSharing: Sharing = {
 
   async printHtml(html) {
     try {
-      await printAsync({ html });
+      await printAsync({ html, margins: IOS_PRINT_MARGINS_PT });
     } catch (error) {
       if (!cancelledPrintSchema.safeParse(error).success) throw error;
     }

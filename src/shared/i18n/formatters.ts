@@ -3,10 +3,10 @@ import type { TFunction } from 'i18next';
 import { type CalendarDate, getDaysLeft } from '@/domain/calendar-date';
 import type { DateOrder } from '@/domain/expiry-candidates';
 import type { SupplyCategory, Unit } from '@/domain/item';
-import type { Expiry, Lot } from '@/domain/lots';
+import type { Expiry } from '@/domain/lots';
 import type { LocaleSettings } from './device-locale';
 
-export const FACT_SEPARATOR = ' · ';
+export const FACT_SEPARATOR = '·';
 
 type DateFormatter = (date: CalendarDate) => string;
 
@@ -21,8 +21,6 @@ export interface Formatters {
   /** M, or 3 in Japanese */
   formatMonthInitial: DateFormatter;
   formatExpiry: (expiry: Expiry) => string;
-  /** 4 (Mar 31, 2027), 2 (Jun 30, 2029) */
-  formatLots: (lots: readonly Lot[]) => string;
   /** 10 days, Today, or 3 days ago */
   formatDaysLeft: (expiry: CalendarDate, today: CalendarDate) => string;
   /** 3 days, or under a day */
@@ -53,10 +51,6 @@ export function createFormatters(t: TFunction, settings: LocaleSettings): Format
     formatMonth: createDateFormatter({ year: 'numeric', month: 'long' }),
     formatMonthInitial: (date) => formatNarrowMonth(date).replace('月', ''),
     formatExpiry,
-    formatLots: (lots) =>
-      lots
-        .map((lot) => t('common.lot', { count: lot.quantity, date: formatExpiry(lot.expiry) }))
-        .join(t('common.listSeparator')),
     formatDaysLeft(expiry, today) {
       const daysLeft = getDaysLeft(expiry, today);
       if (daysLeft === 0) return t('expiry.today');
@@ -65,14 +59,14 @@ export function createFormatters(t: TFunction, settings: LocaleSettings): Format
     formatQuantity: (count, unit) =>
       t('common.quantity', { quantity: count, unit: t(`unitCounters.${unit}`, { count }) }),
     formatCoverage: (count) =>
-      count === 0 ? t('common.underOneDay') : t('common.days', { count }),
+      count === 0 ? t('common.underOneDay') : t('common.coverage', { count }),
     formatAmount: (count, category) => t(`amounts.${category}`, { count }),
   };
 }
 
 /** Joins the facts of one line, such as a quantity and a date. Empty parts are omitted. */
 export function joinFacts(...facts: (string | false | undefined)[]): string {
-  return facts.filter(Boolean).join(FACT_SEPARATOR);
+  return facts.filter(Boolean).join(` ${FACT_SEPARATOR} `);
 }
 
 /** Month names follow the app's language, and the order of day and month follows the region. */

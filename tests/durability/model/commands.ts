@@ -62,7 +62,7 @@ export const COMMANDS = {
     const addedCount = Math.max(0, units.length - modelItem.units.length);
     const usedQuantity = Math.max(0, modelItem.usedQuantity - addedCount);
     phone.updateModel([[item.id, replaceUnits({ ...modelItem, usedQuantity }, units)]], {
-      hasUndo: false,
+      hasUndo: true,
     });
   },
 

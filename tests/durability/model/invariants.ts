@@ -22,8 +22,9 @@ function checkStorage({ device, state }) {
 
 function checkItems({ stockpile, model }) {
   assert.deepEqual(stockpile.items.map((item) => item.id).sort(), [...model.keys()].sort());
-  for (const item of stockpile.items)
+  for (const item of stockpile.items) {
     assert.deepEqual(expandLots(item.lots), model.get(item.id).units);
+  }
 }
 
 function checkEntries({ stockpile, model, state }) {

@@ -77,6 +77,8 @@ export const planning = {
   forecast: {
     title: 'If you buy nothing',
     target: '{{count}} d',
+    // Month initials need no unit, unlike the month numbers of Japanese.
+    monthAxis: '',
     drop: {
       water: 'After {{date}} your water lasts {{days}}.',
       staple: 'After {{date}} your meals last {{days}}.',

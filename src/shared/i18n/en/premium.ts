@@ -31,7 +31,8 @@ export const premium = {
   loadingPrices: 'Loading prices',
   waitingForStore: 'Waiting for the store',
   periodEnds: { trial: 'Free until {{date}}', active: 'Paid through {{date}}' },
-  unlocked: 'Premium is on. Your list has no item limit.',
+  resumeAddItem: 'Premium is on. Tap Save to add your item.',
+  resumeImport: 'Premium is on. Tap Confirm to import.',
   notices: {
     network: {
       title: 'Connect to purchase',

@@ -3,7 +3,7 @@ export const settings = {
   notifications: 'Notifications',
   permissionStatuses: { granted: 'On', denied: 'Off', undetermined: 'Not set up' },
   stockCheck: 'Stock check',
-  stockCheckHint: 'A nudge after 75 days away, which keeps your reminders running',
+  stockCheckHint: 'Reminds you to open the app after 75 days',
   unusedApp: {
     row: 'Keep reminders working',
     message:

@@ -59,9 +59,9 @@ export const sharing = {
       note: 'Note',
       usedQuantity: 'Used, to buy again',
     },
-    limitTitle: 'More than the free plan holds',
-    limitMessage:
-      'This makes {{itemCount, number}} items, and the free plan holds {{limit}}. Uncheck new items, or confirm to see Premium.',
+    uncheckNew: 'Uncheck new',
+    limitTitle: 'Over the free plan',
+    limitMessage: 'This makes {{itemCount, number}} items. More than {{limit}} need Premium.',
     doneTitle: 'Your lists are merged',
     doneMessage:
       '{{addedCount, number}} added, {{updatedCount, number}} updated. Share your list back so both phones match.',

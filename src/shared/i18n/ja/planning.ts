@@ -2,7 +2,7 @@ export const planning = {
   restock: {
     count_other: '買うものが{{count, number}}件あります',
     hint: '不要なものはスワイプで外せます。',
-    reasons: { used: '使用', expired: '期限切れ' },
+    reasons: { used: '使用済み', expired: '期限切れ' },
     buy: '{{quantity}}買う',
     bought: '買った',
     boughtItem: '{{name}}を買った',
@@ -12,7 +12,7 @@ export const planning = {
     shareList: '買い物リストを共有',
     listTitle: '防災備蓄の買い物リスト',
     shortfall: {
-      title: '{{count}}日分まで、あとこれだけ',
+      title: '{{count}}日分に足りないもの',
       water: '水 あと{{count, number}}L',
       staple_other: '主食 あと{{count, number}}食',
       toilet_other: 'トイレ あと{{count, number}}回分',
@@ -45,13 +45,13 @@ export const planning = {
     setupMessage: '人数と目標を決めると、\n備蓄で何日過ごせるかがわかります。',
     setupConfirm: '何日分あるか見る',
     lasts: '今の備蓄で過ごせる日数',
-    headline: '{{coverageDays, number}}日 / {{targetDays}}日',
+    headline: '{{coverageDays, number}}日分 / {{targetDays}}日',
     allTargetsMet: 'すべて目標達成',
     nothingCounted: 'まだ備蓄がありません',
     runsOutFirst: {
-      water: '最初になくなるのは水',
-      staple: '最初になくなるのは主食',
-      toilet: '最初になくなるのはトイレ',
+      water: '最初に不足するのは水',
+      staple: '最初に不足するのは主食',
+      toilet: '最初に不足するのは携帯トイレ',
     },
     meters: { water: '水', staple: '主食', toilet: 'トイレ' },
     held: {
@@ -69,12 +69,13 @@ export const planning = {
   forecast: {
     title: 'このまま買い足さないと',
     target: '{{count}}日',
+    monthAxis: '月',
     drop: {
-      water: '{{date}}を過ぎると、水がもつのは{{days}}です。',
-      staple: '{{date}}を過ぎると、主食がもつのは{{days}}です。',
-      toilet: '{{date}}を過ぎると、トイレがもつのは{{days}}です。',
+      water: '{{date}}を過ぎると、水は{{days}}になります。',
+      staple: '{{date}}を過ぎると、主食は{{days}}になります。',
+      toilet: '{{date}}を過ぎると、携帯トイレは{{days}}になります。',
     },
-    stable: '期限が来ても{{days}}分を保てます。',
+    stable: '期限が来ても{{days}}を保てます。',
     uncovered: '水・主食・トイレがそろって、1日分になります。',
   },
   print: {

@@ -7,7 +7,7 @@ export const premium = {
     trial: '無料体験中です',
     active: 'プレミアムを利用中です',
   },
-  usage: '{{itemCount, number}} / {{limit}}品目を使用',
+  usage: '{{limit}}品目中{{itemCount, number}}品目を登録済み',
   reasons: { addItem: '追加すると上限を超えます', import: '取り込むと上限を超えます' },
   benefits: {
     unlimited: '品目数の上限なく追加・取り込み',
@@ -20,7 +20,7 @@ export const premium = {
   recurringPrices: { monthly: '月額{{price}}', yearly: '年額{{price}}' },
   saving: '{{percent}}%お得',
   startTrial: '2週間の無料体験を始める',
-  subscribe: '登録する',
+  subscribe: 'プレミアムに登録',
   trialDisclosure:
     '2週間は無料、その後は{{price}}です。ストアのアカウントで解約するまで自動更新されます。',
   disclosure: '{{price}}です。ストアのアカウントで解約するまで自動更新されます。',
@@ -31,7 +31,8 @@ export const premium = {
   loadingPrices: '価格を読み込み中',
   waitingForStore: 'ストアに確認中',
   periodEnds: { trial: '{{date}}まで無料', active: '{{date}}までお支払い済み' },
-  unlocked: 'プレミアムが有効になりました。品目数の上限はありません。',
+  resumeAddItem: 'プレミアムが有効になりました。「保存」で追加できます。',
+  resumeImport: 'プレミアムが有効になりました。「確定する」で取り込めます。',
   notices: {
     network: {
       title: '購入にはネット接続が必要です',

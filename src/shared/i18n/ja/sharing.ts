@@ -23,7 +23,7 @@ export const sharing = {
   import: {
     title: '取り込み',
     headline: '家族からコードが届いたら',
-    message: 'メッセージごと貼り付けてください。\n変更は事前に確認できます。',
+    message: 'メッセージ全体を貼り付けてください。\n変更は事前に確認できます。',
     field: '共有コード',
     placeholder: 'STK1:…',
     paste: '貼り付け',
@@ -44,7 +44,7 @@ export const sharing = {
     nothingDeleted: '今ある品目は削除されません。',
     nothingToChange: '変更はありません',
     newSection: '新規',
-    changedSection: 'コードの方が新しい品目',
+    changedSection: '更新される品目',
     unchanged_other: '{{count, number}}品目は変更なし',
     wasDeleted: '以前に削除した品目です',
     alreadyBought: '購入済み：買い足しリストから外れます',
@@ -60,9 +60,9 @@ export const sharing = {
       note: 'メモ',
       usedQuantity: '使った分の買い足し',
     },
-    limitTitle: '無料プランの上限を超えます',
-    limitMessage:
-      '合計{{itemCount, number}}品目になります（無料は{{limit}}品目まで）。新規のチェックを外すか、確定してプレミアムをご覧ください。',
+    uncheckNew: '新規を外す',
+    limitTitle: '無料の上限を超えます',
+    limitMessage: '合計{{itemCount, number}}品目になります。無料は{{limit}}品目までです。',
     doneTitle: 'リストを統合しました',
     doneMessage:
       '{{addedCount, number}}件を追加、{{updatedCount, number}}件を更新しました。リストを送り返すと、2台の内容がそろいます。',
