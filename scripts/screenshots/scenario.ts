@@ -58,7 +58,8 @@ export function keepItems(...names: SampleItemName[]): (state: StoredState) => v
 
 export async function scrollToEnd(page: Page): Promise<void> {
   await page.mouse.move(200, 400);
-  // A virtualized list renders its remaining rows after the first screen.
+  await page.mouse.wheel(0, 5000);
+  // A virtualized list renders its remaining rows after scrolling starts.
   await page.waitForTimeout(ANIMATION_DELAY_MS);
   await page.mouse.wheel(0, 5000);
 }

@@ -1,5 +1,5 @@
 import { useScrollToTop } from 'expo-router';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type FlatList, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { LAYOUT_ANIMATION } from '@/shared/motion';
@@ -8,6 +8,10 @@ import { type CardAppearance, CardListCell } from './CardListCell';
 
 // Lets the last row scroll clear of the floating button and the snackbar.
 const BOTTOM_CLEARANCE = 120;
+
+// In screen heights. Few rows keep edits and filters fast; scrolling needs a larger buffer.
+const TOP_WINDOW_SIZE = 2;
+const SCROLLED_WINDOW_SIZE = 9;
 
 export interface CardSection<Row> extends CardAppearance {
   rows: readonly Row[];
@@ -21,6 +25,7 @@ interface CardListProps<Row> {
   footer?: ReactNode;
   /** The list scrolls to its top when this value changes. */
   scrollResetKey?: unknown;
+  isAnimated?: boolean;
 }
 
 /** A virtualized list that draws each section as one card. */
@@ -31,8 +36,10 @@ export function CardList<Row>({
   header,
   footer,
   scrollResetKey,
+  isAnimated = true,
 }: CardListProps<Row>): ReactNode {
   const listRef = useRef<FlatList>(null);
+  const [isAtTop, setIsAtTop] = useState(true);
   useScrollToTop(listRef);
   useEffect(
     () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
@@ -52,6 +59,7 @@ export function CardList<Row>({
           tone={section.tone}
           outerTitle={section.outerTitle}
           innerTitle={section.innerTitle}
+          isAnimated={isAnimated}
           isFirst={rowIndex === 0}
           isLast={rowIndex === section.rows.length - 1}
         >
@@ -60,9 +68,10 @@ export function CardList<Row>({
       )}
       ListHeaderComponent={<View style={styles.block}>{header}</View>}
       ListFooterComponent={<View style={styles.block}>{footer}</View>}
-      itemLayoutAnimation={LAYOUT_ANIMATION}
+      itemLayoutAnimation={isAnimated ? LAYOUT_ANIMATION : undefined}
       skipEnteringExitingAnimations
-      windowSize={5}
+      windowSize={isAtTop ? TOP_WINDOW_SIZE : SCROLLED_WINDOW_SIZE}
+      onScroll={(event) => setIsAtTop(event.nativeEvent.contentOffset.y <= 0)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

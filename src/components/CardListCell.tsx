@@ -34,6 +34,7 @@ export interface CardAppearance {
 interface CardListCellProps extends PropsWithChildren<CardAppearance> {
   isFirst: boolean;
   isLast: boolean;
+  isAnimated: boolean;
 }
 
 /** One row's slice of a card. Each row is its own list cell, so long cards are virtualized. */
@@ -43,12 +44,15 @@ export function CardListCell({
   innerTitle,
   isFirst,
   isLast,
+  isAnimated,
   children,
 }: CardListCellProps): ReactNode {
   const colors = useColors();
   const { title, background, border } = CARD_COLORS[tone];
   return (
-    <Animated.View entering={ENTERING_ANIMATION} exiting={EXITING_ANIMATION}>
+    <Animated.View
+      {...(isAnimated && { entering: ENTERING_ANIMATION, exiting: EXITING_ANIMATION })}
+    >
       {isFirst && outerTitle && <SectionTitle title={outerTitle} />}
       <View
         style={[

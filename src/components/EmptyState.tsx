@@ -6,6 +6,10 @@ import { Typography } from './Typography';
 
 const MAX_SCENE_HEIGHT = 240;
 
+// The scene's share of the window height.
+const HEIGHT_RATIO = 0.27;
+const COMPACT_HEIGHT_RATIO = 0.17;
+
 interface EmptyStateProps extends PropsWithChildren {
   scene: SceneName;
   title: string;
@@ -23,7 +27,8 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const { height, fontScale } = useWindowDimensions();
-  const sceneHeight = (height * (isCompact ? 0.17 : 0.27)) / Math.max(1, fontScale);
+  const sceneHeight =
+    (height * (isCompact ? COMPACT_HEIGHT_RATIO : HEIGHT_RATIO)) / Math.max(1, fontScale);
   return (
     <View style={[styles.container, !isCompact && styles.centered]}>
       <View style={styles.introduction}>

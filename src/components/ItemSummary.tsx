@@ -50,8 +50,7 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   titleLine: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     columnGap: spacing.xs,
   },

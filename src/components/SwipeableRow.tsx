@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -40,30 +40,33 @@ export function SwipeableRow({
   children,
 }: SwipeableRowProps): ReactNode {
   const colors = useColors();
+  const [isSwiped, setIsSwiped] = useState(false);
 
   function renderAction(swipeable: SwipeableMethods): ReactNode {
+    // The empty view gives the gesture its width, and keeps a closed row cheap to mount.
+    if (!action || !isSwiped) return <View style={styles.action} />;
     return (
-      action && (
-        <Pressable
-          aria-hidden
-          onPress={() => {
-            swipeable.close();
-            action.onTrigger();
-          }}
-          style={[styles.action, { backgroundColor: colors.primary }]}
-        >
-          <Icon icon={action.icon} tone="onPrimary" />
-          <Typography variant="label" tone="onPrimary" isDense>
-            {action.label}
-          </Typography>
-        </Pressable>
-      )
+      <Pressable
+        aria-hidden
+        onPress={() => {
+          swipeable.close();
+          action.onTrigger();
+        }}
+        style={[styles.action, { backgroundColor: colors.primary }]}
+      >
+        <Icon icon={action.icon} tone="onPrimary" />
+        <Typography variant="label" tone="onPrimary" isDense>
+          {action.label}
+        </Typography>
+      </Pressable>
     );
   }
 
   return (
     <ReanimatedSwipeable
       enabled={action !== null}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       overshootRight={false}
       renderRightActions={(_progress, _translation, swipeable) => renderAction(swipeable)}
       onSwipeableWillOpen={action?.trigger === 'swipe' ? action.onTrigger : undefined}

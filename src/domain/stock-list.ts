@@ -50,6 +50,11 @@ export function sortItems(items: readonly Item[]): Item[] {
     .flatMap((group) => group[1].sort(compareByNameAndId));
 }
 
+/** Normalizes the search text of `items` in advance of the first query. */
+export function warmSearchCache(items: readonly Item[]): void {
+  items.forEach(getSearchText);
+}
+
 export function filterItems(items: readonly Item[], filter: StockFilter): Item[] {
   const matchesQuery = createSearchMatcher(filter.query);
   const locationKey = filter.location === null ? null : normalizeForComparison(filter.location);

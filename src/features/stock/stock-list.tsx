@@ -9,6 +9,7 @@ import { StockRow } from './stock-row';
 interface StockListProps {
   sortedItems: Item[];
   filter: StockFilter;
+  isSearching: boolean;
   header: ReactNode;
   footer: ReactNode;
   onMarkUsed: (item: Item) => void;
@@ -17,6 +18,7 @@ interface StockListProps {
 export function StockList({
   sortedItems,
   filter,
+  isSearching,
   header,
   footer,
   onMarkUsed,
@@ -39,6 +41,8 @@ export function StockList({
         <StockRow item={item} tone={tone} onMarkUsed={onMarkUsed} />
       )}
       scrollResetKey={filter}
+      // Search results change with each keystroke, faster than rows can animate.
+      isAnimated={!isSearching}
       header={header}
       footer={footer}
     />

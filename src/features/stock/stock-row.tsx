@@ -12,7 +12,7 @@ import { Typography } from '@/components/Typography';
 import type { Item } from '@/domain/item';
 import { getEarliestExpiry, sumQuantities } from '@/domain/lots';
 import { useLocalization } from '@/shared/i18n/localization-context';
-import { useIsStacked } from '@/shared/text-scale';
+import { useHasLargeText, useIsStacked } from '@/shared/text-scale';
 import { size, spacing } from '@/shared/theme';
 import { useAppState } from '@/store/store-context';
 import { useItemTitle } from '@/store/use-item-title';
@@ -31,7 +31,7 @@ export function StockRow({ item, tone, onMarkUsed }: StockRowProps): ReactNode {
   const name = useItemTitle(item);
   const router = useRouter();
   const today = useAppState((state) => state.today);
-  const isStacked = useIsStacked(MIN_WIDTH_FOR_SIDE_BADGE);
+  const badgePosition = useBadgePosition();
 
   const { t, formatters } = localization;
   const { category, lots } = item;
@@ -40,6 +40,7 @@ export function StockRow({ item, tone, onMarkUsed }: StockRowProps): ReactNode {
   const isInStock = total.quantity > 0;
   const quantityText = formatters.formatQuantity(total.quantity, item.unit);
   const stockedAppearance = tone === 'neutral' ? 'tinted' : 'plain';
+  const badge = <ExpiryBadge {...total} />;
   const markUsed = (): void => onMarkUsed(item);
 
   return (
@@ -75,7 +76,7 @@ export function StockRow({ item, tone, onMarkUsed }: StockRowProps): ReactNode {
         category={category}
         appearance={isInStock ? stockedAppearance : 'inactive'}
         title={name}
-        titleBadge={isStacked && <ExpiryBadge {...total} />}
+        titleBadge={badgePosition === 'title' && badge}
       >
         <FactList facts={[quantityText, formatters.formatExpiry(total.expiry)]} />
         {lotSummary && (
@@ -83,13 +84,21 @@ export function StockRow({ item, tone, onMarkUsed }: StockRowProps): ReactNode {
             {lotSummary}
           </Typography>
         )}
+        {badgePosition === 'bottom' && <View style={styles.bottomBadge}>{badge}</View>}
       </ItemSummary>
-      {!isStacked && <ExpiryBadge {...total} />}
+      {badgePosition === 'side' && badge}
     </SwipeableRow>
   );
 }
 
+function useBadgePosition(): 'side' | 'title' | 'bottom' {
+  const hasLargeText = useHasLargeText();
+  const isStacked = useIsStacked(MIN_WIDTH_FOR_SIDE_BADGE);
+  if (hasLargeText) return 'bottom';
+  return isStacked ? 'title' : 'side';
+}
+
 const styles = StyleSheet.create({
   button: { width: size.touchTarget, marginRight: spacing.xs },
-  stackedBadge: { flexDirection: 'row', marginTop: spacing.xs },
+  bottomBadge: { flexDirection: 'row', marginTop: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -7,7 +7,13 @@ import { ScreenLayout } from '@/components/ScreenLayout';
 import { TabHeader } from '@/components/TabHeader';
 import { UsedSheet } from '@/components/UsedSheet';
 import type { Item } from '@/domain/item';
-import { EMPTY_STOCK_FILTER, filterItems, sortItems, type StockFilter } from '@/domain/stock-list';
+import {
+  EMPTY_STOCK_FILTER,
+  filterItems,
+  sortItems,
+  type StockFilter,
+  warmSearchCache,
+} from '@/domain/stock-list';
 import { useBackButton } from '@/shared/use-back-button';
 import { useAppState } from '@/store/store-context';
 import { AddButton } from './add-button';
@@ -40,6 +46,10 @@ function StockedScreen({ sortedItems }: { sortedItems: Item[] }): ReactNode {
   // A keystroke renders first, and the filtered list follows.
   const deferredFilter = useDeferredValue(filter);
   const visibleItems = filterItems(sortedItems, deferredFilter);
+
+  useEffect(() => {
+    if (isSearching) warmSearchCache(sortedItems);
+  }, [isSearching, sortedItems]);
 
   function updateFilter(changes: Partial<StockFilter>): void {
     setFilter((currentFilter) => ({ ...currentFilter, ...changes }));
@@ -76,6 +86,7 @@ function StockedScreen({ sortedItems }: { sortedItems: Item[] }): ReactNode {
       <StockList
         sortedItems={visibleItems}
         filter={deferredFilter}
+        isSearching={isSearching}
         onMarkUsed={setUsedItem}
         header={
           <>

@@ -77,8 +77,7 @@ export const planning = {
   forecast: {
     title: 'If you buy nothing',
     target: '{{count}} d',
-    // Month initials need no unit, unlike the month numbers of Japanese.
-    monthAxis: '',
+    monthAxis: 'mo',
     drop: {
       water: 'After {{date}} your water lasts {{days}}.',
       staple: 'After {{date}} your meals last {{days}}.',
