@@ -41,7 +41,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: [
-      '<rootDir>/tests/setup/native-mocks.tsx',
+      '<rootDir>/tests/setup/native-mocks.ts',
       '<rootDir>/tests/setup/fail-on-console.ts',
     ],
     testPathIgnorePatterns: ['/node_modules/', '/tests/e2e/', NODE_TESTS, DATE_TESTS],

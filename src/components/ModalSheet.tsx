@@ -1,15 +1,17 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
-import { createContext, type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EXITING_ANIMATION } from '@/shared/motion';
 import { radius, size, spacing, useColors } from '@/shared/theme';
 import { useBackButton } from '@/shared/use-back-button';
 import { useRequiredContext } from '@/shared/use-required-context';
@@ -31,12 +33,10 @@ export function ModalSheet({ onClose, children }: ModalSheetProps): ReactNode {
   const { width } = useWindowDimensions();
   const isScreenFocused = useIsFocused();
   const setIsSheetOpen = useRequiredContext(SetIsSheetOpenContext, 'SetIsSheetOpenContext');
-  const sheetRef = useRef<BottomSheetModal>(null);
   useBackButton(true, onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
-    sheetRef.current?.present();
     setIsSheetOpen(true);
     return () => {
       Keyboard.dismiss();
@@ -49,40 +49,40 @@ export function ModalSheet({ onClose, children }: ModalSheetProps): ReactNode {
     if (!isScreenFocused) onClose();
   }, [isScreenFocused, onClose]);
 
-  function handleDismiss(): void {
-    // An unmounted sheet reports the end of its exit animation, when another may already be open.
-    if (sheetRef.current) onClose();
-  }
-
+  // BottomSheetModal is not used: it stays on screen if it unmounts before it has opened.
   return (
-    <BottomSheetModal
-      ref={sheetRef}
-      accessible={false}
-      accessibilityLabel={null}
-      accessibilityRole={null}
-      topInset={insets.top + spacing.sm}
-      keyboardBlurBehavior="restore"
-      backdropComponent={SheetBackdrop}
-      handleComponent={SheetHandle}
-      backgroundComponent={null}
-      style={[
-        styles.sheet,
-        {
-          marginHorizontal: Math.max(0, width - size.content) / 2,
-          backgroundColor: colors.surface,
-        },
-      ]}
-      onDismiss={handleDismiss}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+    <Portal>
+      <Animated.View exiting={EXITING_ANIMATION} style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          enablePanDownToClose
+          accessible={false}
+          accessibilityLabel={null}
+          accessibilityRole={null}
+          topInset={insets.top + spacing.sm}
+          keyboardBlurBehavior="restore"
+          backdropComponent={SheetBackdrop}
+          handleComponent={SheetHandle}
+          backgroundComponent={null}
+          style={[
+            styles.sheet,
+            {
+              marginHorizontal: Math.max(0, width - size.content) / 2,
+              backgroundColor: colors.surface,
+            },
+          ]}
+          onClose={onClose}
         >
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              onAccessibilityEscape={onClose}
+              style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+            >
+              <IsInSheetContext value>{children}</IsInSheetContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
   );
 }
 

@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { createContext, type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,11 +11,11 @@ export const SetIsSheetOpenContext = createContext<((isOpen: boolean) => void) |
 export function SheetHost({ children }: PropsWithChildren): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <BottomSheetModalProvider>
+    <PortalProvider>
       <View aria-hidden={isSheetOpen} collapsable={false} style={styles.content}>
         <SetIsSheetOpenContext value={setIsSheetOpen}>{children}</SetIsSheetOpenContext>
       </View>
-    </BottomSheetModalProvider>
+    </PortalProvider>
   );
 }
 

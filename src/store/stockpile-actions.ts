@@ -28,13 +28,12 @@ interface ChangeFeedback {
 }
 
 export function createStockpileActions(store: AppStore, services: Services): StockpileActions {
-  function applyChange<Input>(
-    change: (stockpile: Stockpile, input: Input, context: ChangeContext) => Stockpile,
-    input: Input,
+  function applyChange(
+    change: (stockpile: Stockpile, context: ChangeContext) => Stockpile,
     { message, hasUndo, hasHaptic }: ChangeFeedback,
   ): ChangeResult {
     const previousStockpile = store.getState().stored.stockpile;
-    const stockpile = change(previousStockpile, input, createChangeContext(store, services));
+    const stockpile = change(previousStockpile, createChangeContext(store, services));
     if (!commitChanges(store, { stockpile })) return 'storageFull';
 
     const undoStockpile = hasUndo ? previousStockpile : undefined;
@@ -56,18 +55,27 @@ export function createStockpileActions(store: AppStore, services: Services): Sto
     addItem(fields) {
       if (exceedsItemLimit(1)) return 'itemLimitReached';
       const message = getLocalization().t('notices.added', { name: fields.name });
-      return applyChange(changes.addItem, fields, { message, hasHaptic: true });
+      return applyChange((stockpile, context) => changes.addItem(stockpile, fields, context), {
+        message,
+        hasHaptic: true,
+      });
     },
 
     editItem({ id: itemId }, fields) {
       const message = getLocalization().t('notices.saved', { name: fields.name });
       const feedback = { message, hasUndo: true, hasHaptic: true };
-      return applyChange(changes.editItem, { itemId, fields }, feedback);
+      return applyChange(
+        (stockpile, context) => changes.editItem(stockpile, { itemId, fields }, context),
+        feedback,
+      );
     },
 
     deleteItem({ id, name }) {
       const message = getLocalization().t('notices.deleted', { name });
-      return applyChange(changes.deleteItem, id, { message, hasUndo: true });
+      return applyChange((stockpile, context) => changes.deleteItem(stockpile, id, context), {
+        message,
+        hasUndo: true,
+      });
     },
 
     recordUsage({ id: itemId, name, unit }, quantity) {
@@ -77,18 +85,27 @@ export function createStockpileActions(store: AppStore, services: Services): Sto
         quantity: formatters.formatQuantity(quantity, unit),
       });
       const feedback = { message, hasUndo: true, hasHaptic: true };
-      return applyChange(changes.recordUsage, { itemId, quantity }, feedback);
+      return applyChange(
+        (stockpile, context) => changes.recordUsage(stockpile, { itemId, quantity }, context),
+        feedback,
+      );
     },
 
     recordPurchase({ id: itemId, name }, purchase) {
       const message = getLocalization().t('notices.bought', { name });
       const feedback = { message, hasUndo: true, hasHaptic: true };
-      return applyChange(changes.recordPurchase, { itemId, ...purchase }, feedback);
+      return applyChange(
+        (stockpile, context) => changes.recordPurchase(stockpile, { itemId, ...purchase }, context),
+        feedback,
+      );
     },
 
     dismissRestockEntry({ id, name }) {
       const message = getLocalization().t('notices.dismissed', { name });
-      return applyChange(changes.dismissRestockEntry, id, { message, hasUndo: true });
+      return applyChange(
+        (stockpile, context) => changes.dismissRestockEntry(stockpile, id, context),
+        { message, hasUndo: true },
+      );
     },
 
     importItems(selection) {
@@ -96,27 +113,21 @@ export function createStockpileActions(store: AppStore, services: Services): Sto
       if (selection.mergePlan.stockpile !== store.getState().stored.stockpile) return 'outdated';
       if (exceedsItemLimit(countSelectedRows(selection, 'new'))) return 'itemLimitReached';
       const message = getLocalization().t('notices.imported');
-      return applyChange(
-        (_stockpile, input, context) => applyMergePlan(input, context),
-        selection,
-        { message, hasUndo: true, hasHaptic: true },
-      );
+      return applyChange((_stockpile, context) => applyMergePlan(selection, context), {
+        message,
+        hasUndo: true,
+        hasHaptic: true,
+      });
     },
 
     undoLastChange() {
       const undoStockpile = store.getState().notice?.undoStockpile;
       if (!undoStockpile) return;
       const message = getLocalization().t('notices.undone');
-      applyChange(restoreStockpile, undoStockpile, { message });
+      // Reconciles again, because midnight can pass between a change and its Undo.
+      applyChange((_stockpile, context) => reconcileRestockEntries(undoStockpile, context), {
+        message,
+      });
     },
   };
-}
-
-/** Reconciles again, because midnight can pass between a change and its Undo. */
-function restoreStockpile(
-  _current: Stockpile,
-  previous: Stockpile,
-  context: ChangeContext,
-): Stockpile {
-  return reconcileRestockEntries(previous, context);
 }

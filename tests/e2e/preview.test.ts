@@ -91,7 +91,7 @@ for (const [path, buttonName, sheetTitle] of [
       const pressCloseButton = () => pressButton(page, 'Close');
 
       for (const closeSheet of [pressCloseButton, pressBackdrop, pressCloseButton]) {
-        await pressButton(page, buttonName);
+        await openSheet(page, buttonName);
         await heading.hover();
         await closeSheet();
         await heading.waitFor({ state: 'detached' });
@@ -114,6 +114,27 @@ testPage(
     assert.equal(await page.getByLabel('New expiry date').inputValue(), '2029.3');
   },
 );
+
+testPage('a sheet that is closed while it opens does not stay', { itemCount: 1 }, async (page) => {
+  await pressButton(page, 'Mark Water 2 L as used');
+
+  await getButton(page, 'Close').dispatchEvent('click');
+
+  await page.getByText('How many did you use?').waitFor({ state: 'detached' });
+});
+
+testPage('a second tap on a closing sheet is ignored', { itemCount: 1 }, async (page) => {
+  await openSheet(page, 'Mark Water 2 L as used');
+  await selectOption(page, '1');
+
+  await getButton(page, 'Mark 1 as used').evaluate((button) => {
+    button.click();
+    setTimeout(() => button.click(), 50);
+  });
+
+  await page.getByText('How many did you use?').waitFor({ state: 'detached' });
+  await getButton(page, /^Water 2 L, Water, 25 bottles/).waitFor();
+});
 
 testPage('older and newer bottles keep their reminders after a reload', {}, async (page) => {
   await pressButton(page, 'Add item');

@@ -44,8 +44,10 @@ export function useItemEditor(setup: EditorSetup): ItemEditorController {
   const { isDirty } = useFormState({ control: form.control });
   const disableDiscardGuard = useDiscardGuard(isDirty);
 
-  // An Undo of an earlier change would make the draft stale.
-  useEffect(() => actions.clearNotice(), [actions]);
+  // An Undo of an earlier change would make the draft of a stored item stale.
+  useEffect(() => {
+    if (source?.kind === 'item') actions.clearNotice();
+  }, [actions, source]);
 
   function startNewDraft(location = ''): void {
     setSource(null);

@@ -1,11 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { ButtonRow } from '@/components/ButtonRow';
 import { CATEGORY_STYLES } from '@/components/CategoryTile';
 import { Chip } from '@/components/Chip';
 import { ChipScroller } from '@/components/ChipScroller';
 import { CATEGORIES } from '@/domain/item';
 import type { StockFilter } from '@/domain/stock-list';
+import { size } from '@/shared/theme';
 
 interface FilterChipsProps extends Pick<StockFilter, 'category' | 'location'> {
   onChange: (changes: Partial<StockFilter>) => void;
@@ -17,9 +20,11 @@ export function FilterChips({
   onChange,
 }: FilterChipsProps): ReactNode {
   const { t } = useTranslation();
+  // On a tablet the line would end away from the screen edge, with no sign that it scrolls.
+  const ChipContainer = useWindowDimensions().width > size.content ? ButtonRow : ChipScroller;
   const locationName = location || t('common.noLocation');
   return (
-    <ChipScroller>
+    <ChipContainer>
       {location !== null && (
         <Chip
           icon={X}
@@ -45,6 +50,6 @@ export function FilterChips({
           onPress={() => onChange({ category })}
         />
       ))}
-    </ChipScroller>
+    </ChipContainer>
   );
 }

@@ -12,7 +12,7 @@ import { Typography } from '@/components/Typography';
 import type { Item } from '@/domain/item';
 import { getEarliestExpiry, sumQuantities } from '@/domain/lots';
 import { useLocalization } from '@/shared/i18n/localization-context';
-import { useHasLargeText, useIsStacked } from '@/shared/text-scale';
+import { useIsStacked } from '@/shared/text-scale';
 import { size, spacing } from '@/shared/theme';
 import { useAppState } from '@/store/store-context';
 import { useItemTitle } from '@/store/use-item-title';
@@ -92,10 +92,10 @@ export function StockRow({ item, tone, onMarkUsed }: StockRowProps): ReactNode {
 }
 
 function useBadgePosition(): 'side' | 'title' | 'bottom' {
-  const hasLargeText = useHasLargeText();
-  const isStacked = useIsStacked(MIN_WIDTH_FOR_SIDE_BADGE);
-  if (hasLargeText) return 'bottom';
-  return isStacked ? 'title' : 'side';
+  const isStacked = useIsStacked();
+  const isNarrow = useIsStacked(MIN_WIDTH_FOR_SIDE_BADGE);
+  if (isStacked) return 'bottom';
+  return isNarrow ? 'title' : 'side';
 }
 
 const styles = StyleSheet.create({
