@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Chip } from '@/components/Chip';
@@ -14,6 +14,7 @@ export function LocationField(): ReactNode {
   const { t } = useTranslation();
   const { ref, value, error, onChange } = useItemField('location');
   const items = useAppState((state) => state.stored.stockpile.items);
+  const locations = useMemo(() => listLocations(items), [items]);
   const [isAddingLocation, setIsAddingLocation] = useState(false);
 
   function isSelected(location: string): boolean {
@@ -34,7 +35,7 @@ export function LocationField(): ReactNode {
     <>
       <FormField label={t('editor.location')}>
         <ButtonRow>
-          {listLocations(items).map((location) => (
+          {locations.map((location) => (
             <Chip
               key={location}
               role="radio"

@@ -5,7 +5,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { AccessibilityInfo, AppState, Platform } from 'react-native';
-import { createLocalization } from '@/shared/i18n/localization';
+import { getCatalog } from '@/shared/i18n/localization';
 import type { LifecycleEvent, Services, Unsubscribe } from '../services';
 import { requestConfirmation } from './confirmation';
 import { createConnectivitySubscriber } from './connectivity';
@@ -20,9 +20,7 @@ export function createDeviceServices(): Services {
     platform: Platform.OS === 'android' ? 'android' : 'ios',
     storage: AsyncStorage,
     recoveryFile: deviceRecoveryFile,
-    reminders: createDeviceReminders(() =>
-      createLocalization(getLocales()).t('reminders.channelName'),
-    ),
+    reminders: createDeviceReminders(() => getCatalog(getLocales()).reminders.channelName),
     billing: createStoreBilling(),
     sharing: deviceSharing,
     clipboard: { readText: getStringAsync, writeText: setStringAsync },

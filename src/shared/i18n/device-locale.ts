@@ -15,8 +15,12 @@ export interface LocaleSettings {
 }
 
 /** `deviceLocales` is in the user's order of preference. */
+export function resolveLanguage(deviceLocales: readonly DeviceLocale[]): Language {
+  return deviceLocales.map((locale) => locale.languageCode).find(isLanguage) ?? 'en';
+}
+
 export function resolveLocaleSettings(deviceLocales: readonly DeviceLocale[]): LocaleSettings {
-  const language = deviceLocales.map((locale) => locale.languageCode).find(isLanguage) ?? 'en';
+  const language = resolveLanguage(deviceLocales);
   const [primaryLocale] = deviceLocales;
   const subtags = [primaryLocale?.languageCode ?? language, primaryLocale?.regionCode];
   const regionTag = `${subtags.filter(Boolean).join('-')}-u-ca-gregory-nu-latn`;

@@ -1,5 +1,10 @@
 import { createInstance, type i18n as I18n, type TFunction } from 'i18next';
-import { type DeviceLocale, type Language, resolveLocaleSettings } from './device-locale';
+import {
+  type DeviceLocale,
+  type Language,
+  resolveLanguage,
+  resolveLocaleSettings,
+} from './device-locale';
 import { en } from './en';
 import { createFormatters, type Formatters } from './formatters';
 import { ja } from './ja';
@@ -16,6 +21,11 @@ export interface Localization {
   i18n: I18n;
   t: TFunction;
   formatters: Formatters;
+}
+
+/** Returns the raw catalog, for a fixed text that does not justify creating a `Localization`. */
+export function getCatalog(deviceLocales: readonly DeviceLocale[]): typeof ja {
+  return { en, ja }[resolveLanguage(deviceLocales)];
 }
 
 export function createLocalization(deviceLocales: readonly DeviceLocale[]): Localization {
