@@ -6,6 +6,7 @@ import { STATE_KEY } from '@/store/persistence';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { createBrowserServices } from './browser/browser-services';
+import { overrideSafeAreaInsets } from './browser/safe-area';
 import { installBrowserShims } from './browser/shims';
 import {
   createFakeSettings,
@@ -29,7 +30,10 @@ export async function createDevEnvironment(): Promise<DevEnvironment> {
   );
 
   const isBrowser = Platform.OS === 'web';
-  if (isBrowser) installBrowserShims(settings.getState().fontScale);
+  if (isBrowser) {
+    installBrowserShims(settings.getState().fontScale);
+    overrideSafeAreaInsets(settings.getState().insets);
+  }
   const baseServices = {
     ...createDeviceServices(),
     ...(isBrowser && createBrowserServices(settings)),

@@ -31,6 +31,7 @@ export interface FakeSettings {
   reminderMode: FaultMode;
   isScreenReaderEnabled: boolean;
   fontScale: number;
+  insets: { top: number; bottom: number };
   shouldCalendarThrow: boolean;
 }
 
@@ -49,6 +50,7 @@ const DEFAULT_FAKE_SETTINGS: FakeSettings = {
   reminderMode: 'working',
   isScreenReaderEnabled: false,
   fontScale: 1,
+  insets: { top: 0, bottom: 0 },
   shouldCalendarThrow: false,
 };
 

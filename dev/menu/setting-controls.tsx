@@ -7,9 +7,11 @@ import { useStore } from 'zustand';
 import { BILLING_MODES, type FakeSettings, type FakeSettingsStore } from '../fake-settings';
 import { FAULT_MODES } from '../fault-modes';
 
+type ScalarSettingName = Exclude<keyof FakeSettings, 'insets'>;
+
 interface SettingControl {
-  name: keyof FakeSettings;
-  options: readonly FakeSettings[keyof FakeSettings][];
+  name: ScalarSettingName;
+  options: readonly FakeSettings[ScalarSettingName][];
   needsRestart?: boolean;
 }
 

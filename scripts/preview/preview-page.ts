@@ -11,7 +11,7 @@ export const PREVIEW_NOW = new Date(2027, 0, 8, 9, 41);
 
 export interface Device {
   viewport: { width: number; height: number };
-  insets: { top: number; bottom: number };
+  insets: FakeSettings['insets'];
   colorScheme: 'light' | 'dark';
   language: Language;
   fontScale: number;
@@ -40,14 +40,14 @@ export function createDeviceLocalization({ language }: Device): Localization {
 }
 
 /** Creates a page in its own browser context. Nothing loads until the caller navigates. */
-export async function createPreviewPage(
+export function createPreviewPage(
   { browser, origin }: Preview,
   setup: PageSetup,
   device = PHONE,
 ): Promise<Page> {
   const storedValues = buildStoredValues(setup, device);
   const localStorage = Object.entries(storedValues).map(([name, value]) => ({ name, value }));
-  const page = await browser.newPage({
+  return browser.newPage({
     baseURL: origin,
     viewport: device.viewport,
     colorScheme: device.colorScheme,
@@ -57,9 +57,6 @@ export async function createPreviewPage(
     permissions: ['clipboard-read', 'clipboard-write'],
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
   });
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
-  return page;
 }
 
 function buildStoredValues(
@@ -69,6 +66,7 @@ function buildStoredValues(
   const fakeSettings: Partial<FakeSettings> = {
     clockOffsetMs: PREVIEW_NOW.getTime() - Date.now(),
     fontScale: device.fontScale,
+    insets: device.insets,
     permission: itemCount === undefined ? 'undetermined' : 'granted',
     ...settings,
   };

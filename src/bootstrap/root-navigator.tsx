@@ -1,7 +1,6 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SheetHost } from '@/components/SheetHost';
 import { useColors } from '@/shared/theme';
 import { ReminderTapHandler } from './reminder-tap-handler';
@@ -13,20 +12,18 @@ export function RootNavigator(): ReactNode {
   const isMotionReduced = useReducedMotion();
 
   return (
-    <SafeAreaProvider>
-      <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
-        <SheetHost>
-          <Stack
-            screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-          >
-            <Stack.Screen name="(tabs)" />
-            {MODAL_ROUTES.map((name) => (
-              <Stack.Screen key={name} name={name} options={{ presentation: 'fullScreenModal' }} />
-            ))}
-          </Stack>
-        </SheetHost>
-        <ReminderTapHandler />
-      </ThemeProvider>
-    </SafeAreaProvider>
+    <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+      <SheetHost>
+        <Stack
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        >
+          <Stack.Screen name="(tabs)" />
+          {MODAL_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} options={{ presentation: 'fullScreenModal' }} />
+          ))}
+        </Stack>
+      </SheetHost>
+      <ReminderTapHandler />
+    </ThemeProvider>
   );
 }
