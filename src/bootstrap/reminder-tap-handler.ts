@@ -1,6 +1,7 @@
 import { usePathname, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useServices } from '@/services/services-context';
+import { useOpenItem } from '@/shared/use-open-item';
 import { useAppState } from '@/store/store-context';
 
 /**
@@ -10,6 +11,7 @@ import { useAppState } from '@/store/store-context';
 export function ReminderTapHandler(): null {
   const { reminders } = useServices();
   const router = useRouter();
+  const openItem = useOpenItem();
   const isOnStockTab = usePathname() === '/';
   const items = useAppState((state) => state.stored.stockpile.items);
   const tappedItemIdRef = useRef<string>(undefined);
@@ -17,7 +19,7 @@ export function ReminderTapHandler(): null {
   const openTappedItem = useEffectEvent(() => {
     const item = items.find(({ id }) => id === tappedItemIdRef.current);
     tappedItemIdRef.current = undefined;
-    if (item) router.navigate({ pathname: '/item', params: { itemId: item.id } });
+    if (item) openItem(item);
   });
 
   const handleTap = useEffectEvent((itemId: string | undefined) => {

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '@/components/ButtonRow';
-import { CATEGORY_STYLES } from '@/components/CategoryTile';
-import { Chip } from '@/components/Chip';
+import { CategoryChips } from '@/components/CategoryChips';
 import { FormField } from '@/components/FormField';
-import { CATEGORIES, type Category, DEFAULT_UNITS } from '@/domain/item';
+import { type Category, DEFAULT_UNITS } from '@/domain/item';
 import { useIsStacked } from '@/shared/text-scale';
 import type { ItemDraft } from './item-form';
 import { useItemField } from './use-item-field';
@@ -30,17 +29,11 @@ export function CategoryField(): ReactNode {
   return (
     <FormField label={t('editor.category')}>
       <ButtonRow>
-        {CATEGORIES.map((category) => (
-          <Chip
-            key={category}
-            role="radio"
-            icon={CATEGORY_STYLES[category].icon}
-            label={t(`categories.${category}`)}
-            flexBasis={chipWidth}
-            isSelected={category === selectedCategory}
-            onPress={() => selectCategory(category)}
-          />
-        ))}
+        <CategoryChips
+          selectedCategory={selectedCategory}
+          flexBasis={chipWidth}
+          onSelect={selectCategory}
+        />
       </ButtonRow>
     </FormField>
   );

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -12,6 +11,7 @@ import type { RestockListRow } from '@/domain/restock';
 import { useFormatters } from '@/shared/i18n/localization-context';
 import { useHasLargeText } from '@/shared/text-scale';
 import { spacing } from '@/shared/theme';
+import { useOpenItem } from '@/shared/use-open-item';
 import { useActions } from '@/store/store-context';
 import { useItemTitle } from '@/store/use-item-title';
 import { RowButton } from './row-button';
@@ -25,7 +25,7 @@ export function RestockRow({ item, entry, onMarkBought }: RestockRowProps): Reac
   const { formatQuantity } = useFormatters();
   const { dismissRestockEntry } = useActions();
   const title = useItemTitle(item);
-  const router = useRouter();
+  const openItem = useOpenItem();
   const hasLargeText = useHasLargeText();
   const reasonText = t(`restock.reasons.${entry.reason}`);
   const quantityText = t('restock.buy', {
@@ -50,7 +50,7 @@ export function RestockRow({ item, entry, onMarkBought }: RestockRowProps): Reac
           onPress={() => onMarkBought({ item, entry })}
         />
       }
-      onPress={() => router.navigate({ pathname: '/item', params: { itemId: item.id } })}
+      onPress={() => openItem(item)}
     >
       <ItemSummary category={item.category} title={title}>
         <View style={styles.details}>

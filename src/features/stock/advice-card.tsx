@@ -7,18 +7,16 @@ import type { Item } from '@/domain/item';
 import { countUnitsToReplace } from '@/domain/restock';
 import { getStockAdvice } from '@/domain/stock-advice';
 import { useFormatters } from '@/shared/i18n/localization-context';
+import { useOpenItem } from '@/shared/use-open-item';
 import { useAppState } from '@/store/store-context';
 
 export function AdviceCard({ sortedItems }: { sortedItems: Item[] }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const router = useRouter();
+  const openItem = useOpenItem();
   const today = useAppState((state) => state.today);
   const advice = getStockAdvice(sortedItems, today);
-
-  function openItem(item: Item): void {
-    router.navigate({ pathname: '/item', params: { itemId: item.id } });
-  }
 
   function openRestock(): void {
     router.navigate('/restock');

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { ButtonRow } from '@/components/ButtonRow';
-import { CATEGORY_STYLES } from '@/components/CategoryTile';
+import { CategoryChips } from '@/components/CategoryChips';
 import { Chip } from '@/components/Chip';
 import { ChipScroller } from '@/components/ChipScroller';
-import { CATEGORIES } from '@/domain/item';
 import type { StockFilter } from '@/domain/stock-list';
 import { size } from '@/shared/theme';
 
@@ -40,16 +39,10 @@ export function FilterChips({
         isSelected={selectedCategory === null}
         onPress={() => onChange({ category: null })}
       />
-      {CATEGORIES.map((category) => (
-        <Chip
-          key={category}
-          role="radio"
-          icon={CATEGORY_STYLES[category].icon}
-          label={t(`categories.${category}`)}
-          isSelected={selectedCategory === category}
-          onPress={() => onChange({ category })}
-        />
-      ))}
+      <CategoryChips
+        selectedCategory={selectedCategory}
+        onSelect={(category) => onChange({ category })}
+      />
     </ChipContainer>
   );
 }

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { getEarliestExpiry, sumQuantities } from '@/domain/lots';
 import { useLocalization } from '@/shared/i18n/localization-context';
 import { useIsStacked } from '@/shared/text-scale';
 import { size, spacing } from '@/shared/theme';
+import { useOpenItem } from '@/shared/use-open-item';
 import { useAppState } from '@/store/store-context';
 import { useItemTitle } from '@/store/use-item-title';
 import { describeLots, describeStatus } from './stock-row-text';
@@ -29,7 +29,7 @@ interface StockRowProps {
 export function StockRow({ item, tone, onMarkUsed }: StockRowProps): ReactNode {
   const localization = useLocalization();
   const name = useItemTitle(item);
-  const router = useRouter();
+  const openItem = useOpenItem();
   const today = useAppState((state) => state.today);
   const badgePosition = useBadgePosition();
 
@@ -70,7 +70,7 @@ export function StockRow({ item, tone, onMarkUsed }: StockRowProps): ReactNode {
           )}
         </View>
       }
-      onPress={() => router.navigate({ pathname: '/item', params: { itemId: item.id } })}
+      onPress={() => openItem(item)}
     >
       <ItemSummary
         category={category}
