@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { addCalendarDays } from '@/domain/calendar-date';
 import { reconcileRestockEntries } from '@/domain/restock';
-import { encodeShareCode } from '@/domain/share-code';
-import { buildSharePayload } from '@/domain/share-payload';
 import { createInitialState } from '@/domain/stored-state';
 import { createLocalization } from '@/shared/i18n/localization';
+import { encodeStockpile } from '../dev/samples/share-code';
 
 export const TODAY = '2027-01-08';
 export const NOW = new Date(2027, 0, 8, 12);
@@ -81,5 +80,5 @@ export function createStoredState({ items = [], usedQuantities, ...overrides } =
 }
 
 export function createShareCode(items, usedQuantities) {
-  return encodeShareCode(buildSharePayload(createStockpile(items, usedQuantities), NOW)).shareCode;
+  return encodeStockpile(createStockpile(items, usedQuantities), NOW);
 }

@@ -1,17 +1,10 @@
 import type { Page } from 'playwright-core';
-import { encodeShareCode, MAX_IMPORT_TEXT_LENGTH } from '@/domain/share-code';
-import { buildSharePayload } from '@/domain/share-payload';
-import type { StoredState } from '@/domain/stored-state';
+import { MAX_IMPORT_TEXT_LENGTH } from '@/domain/share-code';
 import type { Localization } from '@/shared/i18n/localization';
+import { encodeStockpile } from '../../dev/samples/share-code';
 import { fillField, pressButton } from '../preview/page-actions';
 import { PREVIEW_NOW } from '../preview/preview-page';
 import { createFamilyState, getSampleItem, type Scenario, type Scenarios } from './scenario';
-
-function encodeState(state: StoredState): string {
-  const result = encodeShareCode(buildSharePayload(state.stockpile, PREVIEW_NOW));
-  if (!result.ok) throw new Error(`encodeShareCode failed with errorCode "${result.errorCode}"`);
-  return result.shareCode;
-}
 
 /** A relative's list: two new items, two changed ones and one unchanged. */
 function createRelativeCode(localization: Localization): string {
@@ -37,7 +30,7 @@ function createRelativeCode(localization: Localization): string {
     },
     { ...getSampleItem(state, 'rice'), updatedAt, lots: [{ quantity: 10, expiry: '2027-01-18' }] },
   ];
-  return encodeState(state);
+  return encodeStockpile(state.stockpile, PREVIEW_NOW);
 }
 
 function createImportScenario(
@@ -71,7 +64,9 @@ export const SHARING_SCENARIOS: Scenarios = {
     path: '/import',
     interact: (page) => fillField(page, 'Share code', 'a '.repeat(MAX_IMPORT_TEXT_LENGTH)),
   },
-  'import-nothing-to-change': createImportScenario(() => encodeState(createFamilyState())),
+  'import-nothing-to-change': createImportScenario(() =>
+    encodeStockpile(createFamilyState().stockpile, PREVIEW_NOW),
+  ),
   'import-over-limit': { ...createImportScenario(createRelativeCode), itemCount: 19 },
   'import-done': createImportScenario(createRelativeCode, 'Confirm'),
 };

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { millisecondsInHour } from 'date-fns/constants';
 import { buildMergePlan } from '@/domain/merge-plan';
-import { decodeShareCode, encodeShareCode } from '@/domain/share-code';
-import { buildSharePayload } from '@/domain/share-payload';
+import { decodeShareCode } from '@/domain/share-code';
+import { encodeStockpile } from '../../../dev/samples/share-code';
 import { listSharedContent } from '../../merge-utilities';
 import {
   expandLots,
@@ -15,7 +15,7 @@ import {
 const NEW_MODEL_ITEM = { units: [], usedQuantity: 0, dismissedExpiry: '' };
 
 function importList({ phone, otherPhone, number, isOptionOn }) {
-  const { shareCode } = encodeShareCode(buildSharePayload(otherPhone.stockpile, new Date()));
+  const shareCode = encodeStockpile(otherPhone.stockpile, new Date());
   const mergePlan = buildMergePlan(
     phone.stockpile,
     decodeShareCode(shareCode).payload,
