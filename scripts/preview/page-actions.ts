@@ -23,7 +23,7 @@ export function selectOption(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('radio', { name, exact: true }).click();
 }
 
-/** Drags a finger leftward across `row`. Returns a function that lifts the finger. */
+/** Moves a touch `distance` pixels left across `row`. Returns a function that ends the touch. */
 export async function dragLeft(row: Locator, distance: number): Promise<() => Promise<unknown>> {
   const page = row.page();
   await row.hover();

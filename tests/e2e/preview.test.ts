@@ -43,8 +43,8 @@ function testPage(title, setup, runSteps) {
 
 async function swipeRow(page, itemName) {
   await page.waitForTimeout(ANIMATION_DELAY_MS);
-  const liftFinger = await dragLeft(getButton(page, new RegExp(`^${itemName},`)), 140);
-  await liftFinger();
+  const endTouch = await dragLeft(getButton(page, new RegExp(`^${itemName},`)), 140);
+  await endTouch();
   // Chromium discards a tap that arrives during the fling of a swipe.
   await page.waitForTimeout(ANIMATION_DELAY_MS);
 }

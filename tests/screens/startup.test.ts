@@ -73,11 +73,11 @@ describe('the recovery copy', () => {
   });
 
   test.each([
-    ['vanished', (storedValues) => storedValues.clear()],
+    ['missing', (storedValues) => storedValues.clear()],
     ['corrupt', (storedValues) => storedValues.set(STATE_KEY, TRUNCATED_STATE)],
-  ])('restores a %s state', async (_title, damageStorage) => {
+  ])('restores a %s state', async (_title, injectStorageFault) => {
     const expectedItems = readStoredItems(phone);
-    damageStorage(phone.storedValues);
+    injectStorageFault(phone.storedValues);
     await restartApp(phone);
 
     await doubleTapButton('Restore this copy');
